@@ -1,0 +1,9 @@
+/** One database of strings. Each call is atomic; two calls are not. */
+export type KeyValueStorage = {
+  getAllKeys(): Promise<string[]>;
+  getMany(keys: string[]): Promise<Record<string, string | null>>;
+  setMany(entries: Record<string, string>): Promise<void>;
+  removeMany(keys: string[]): Promise<void>;
+};
+
+export type OpenStorage = (databaseName: string) => KeyValueStorage;
