@@ -1,7 +1,8 @@
-/**
- * Runs a library call. If it fails, rejects with words that a crew can act on,
- * and keeps the library's own error as the `cause`.
- */
+/** An error in words that a crew can act on, with the library's as its cause. */
+export function plainFailure(message: string, cause: unknown): Error {
+  return Object.assign(new Error(message), { cause });
+}
+
 export async function withPlainFailure<Result>(
   message: string,
   call: () => Promise<Result>,
@@ -9,6 +10,6 @@ export async function withPlainFailure<Result>(
   try {
     return await call();
   } catch (cause) {
-    throw Object.assign(new Error(message), { cause });
+    throw plainFailure(message, cause);
   }
 }

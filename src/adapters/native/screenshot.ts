@@ -1,6 +1,7 @@
 import { captureScreen } from 'react-native-view-shot';
 
 import type { TakeScreenshot } from '../../ports/photos';
+import { uriOfPath } from './fileUri';
 import { withPlainFailure } from './plainFailure';
 
 export const takeScreenshot: TakeScreenshot = async () => {
@@ -9,5 +10,5 @@ export const takeScreenshot: TakeScreenshot = async () => {
     () => captureScreen({ format: 'jpg' }),
   );
   // iOS gives a bare path.
-  return capture.startsWith('/') ? `file://${capture}` : capture;
+  return capture.startsWith('/') ? uriOfPath(capture) : capture;
 };
