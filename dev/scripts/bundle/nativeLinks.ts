@@ -1,0 +1,73 @@
+import { existsSync, readdirSync, readFileSync, rmSync } from 'node:fs';
+import path from 'node:path';
+
+import {
+  BUILD,
+  installed,
+  type Platform,
+  PLATFORMS,
+  reactNative,
+  ROOT,
+  run,
+} from './tools';
+
+type Manifest = {
+  dependencies: Record<string, string>;
+  codegenConfig?: { name: string };
+};
+
+type Autolinking = {
+  dependencies: Record<string, { platforms: Record<Platform, object | null> }>;
+};
+
+const manifestIn = (folder: string): Manifest =>
+  JSON.parse(readFileSync(path.join(folder, 'package.json'), 'utf8'));
+
+/** The app's dependencies that ship native code. */
+const nativeLibraries = (): string[] =>
+  Object.keys(manifestIn(ROOT).dependencies).filter(name =>
+    PLATFORMS.some(platform => existsSync(installed(name, platform))),
+  );
+
+/** Asks what Gradle and CocoaPods ask. Returns how many libraries are linked. */
+export function checkAutolinking(): number {
+  const { dependencies }: Autolinking = JSON.parse(reactNative('config'));
+  const libraries = nativeLibraries();
+  for (const platform of PLATFORMS) {
+    const unlinked = libraries.filter(
+      name => !dependencies[name]?.platforms[platform],
+    );
+    if (unlinked.length > 0) {
+      throw new Error(`Not autolinked on ${platform}: ${unlinked.join(', ')}`);
+    }
+  }
+  return libraries.length;
+}
+
+/** Generates each library's native interface. Returns how many there are. */
+export function checkCodegen(): number {
+  const specs = nativeLibraries().flatMap(
+    name => manifestIn(installed(name)).codegenConfig?.name ?? [],
+  );
+  for (const platform of PLATFORMS) {
+    const output = path.join(BUILD, 'codegen', platform);
+    rmSync(output, { recursive: true, force: true });
+    run(process.execPath, [
+      installed('react-native/scripts/generate-codegen-artifacts.js'),
+      `--path=${ROOT}`,
+      `--targetPlatform=${platform}`,
+      `--outputPath=${output}`,
+      '--forceOutputPath',
+    ]);
+    const made = readdirSync(output, { recursive: true, encoding: 'utf8' }).map(
+      file => path.parse(file).name,
+    );
+    const missing = specs.filter(spec => !made.includes(spec));
+    if (missing.length > 0) {
+      throw new Error(
+        `No ${platform} code generated for: ${missing.join(', ')}`,
+      );
+    }
+  }
+  return specs.length;
+}
