@@ -55,13 +55,15 @@ export async function putDocuments(
       fields: withTimestamps(doc) as OfficeDoc,
     })),
   );
+  const commits = [];
   for (let from = 0; from < writes.length; from += BATCH_SIZE) {
     const batch = adminDb.batch();
     for (const { ref, fields } of writes.slice(from, from + BATCH_SIZE)) {
       batch.set(ref, fields);
     }
-    await batch.commit();
+    commits.push(batch.commit());
   }
+  await Promise.all(commits);
 }
 
 export type NewUser = {

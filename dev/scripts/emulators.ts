@@ -49,8 +49,6 @@ function writeSettings(): void {
       ...addresses,
       firestore: { ...addresses.firestore, websocketPort: PORTS.websocket },
       ui: { enabled: false },
-      // The rules tests have a project of their own.
-      singleProjectMode: false,
     },
   });
   // Without a fresh one, the CLI goes online for its message of the day.
