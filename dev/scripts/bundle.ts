@@ -9,9 +9,9 @@ import {
   type Platform,
   PLATFORMS,
   reactNative,
-  ROOT,
-  run,
+  runTool,
 } from './bundle/tools';
+import { ROOT, runScript } from './script';
 
 const HERMESC_BY_SYSTEM: Partial<Record<NodeJS.Platform, string>> = {
   darwin: 'osx-bin/hermesc',
@@ -31,9 +31,13 @@ function printSize(file: string): void {
 }
 
 /** Not minified, since the native builds leave that to Hermes too. */
-function bundle(entry: string, name: string, platform: Platform): string {
+async function bundle(
+  entry: string,
+  name: string,
+  platform: Platform,
+): Promise<string> {
   const output = path.join(BUILD, `${name}.${platform}.js`);
-  reactNative(
+  await reactNative(
     'bundle',
     `--entry-file=${entry}`,
     `--platform=${platform}`,
@@ -41,39 +45,41 @@ function bundle(entry: string, name: string, platform: Platform): string {
     '--minify=false',
     '--max-workers=2',
     `--bundle-output=${output}`,
+    `--assets-dest=${path.join(BUILD, 'assets', platform)}`,
     `--sourcemap-output=${output}.map`,
   );
   printSize(output);
   return output;
 }
 
-function buildRelease(platform: Platform): void {
-  const script = bundle('index.js', 'goline', platform);
+async function buildRelease(platform: Platform): Promise<void> {
+  const script = await bundle('index.js', 'goline', platform);
   const { sources } = JSON.parse(readFileSync(`${script}.map`, 'utf8'));
   checkReleaseContents(ROOT, sources);
-  run(HERMESC, [
+  await runTool(
+    HERMESC,
     '-O',
     '-w',
     '-emit-binary',
     '-output-source-map',
     `-out=${bytecodeOf(platform)}`,
     script,
-  ]);
+  );
   printSize(bytecodeOf(platform));
 }
 
-try {
+runScript(async () => {
   mkdirSync(BUILD, { recursive: true });
   PLATFORMS.forEach(platform => rmSync(bytecodeOf(platform), { force: true }));
 
-  console.log(`Autolinking: ${checkAutolinking()} libraries on each platform`);
-  console.log(`Codegen: ${checkCodegen()} libraries on each platform`);
+  console.log(
+    `Autolinking: ${await checkAutolinking()} libraries on each platform`,
+  );
+  console.log(`Codegen: ${await checkCodegen()} libraries on each platform`);
   for (const platform of PLATFORMS) {
-    buildRelease(platform);
-    bundle('dev/phone/index.tsx', 'goline-dev', platform);
+    await buildRelease(platform);
+    await bundle('dev/phone/index.tsx', 'goline-dev', platform);
   }
   console.log('Neither release bundle holds anything from dev/ or test/.');
-} catch (error) {
-  console.error(error instanceof Error ? error.message : error);
-  process.exitCode = 1;
-}
+  return 0;
+});

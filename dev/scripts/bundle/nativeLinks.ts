@@ -1,14 +1,14 @@
 import { existsSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import path from 'node:path';
 
+import { ROOT, ScriptError } from '../script';
 import {
   BUILD,
   installed,
   type Platform,
   PLATFORMS,
   reactNative,
-  ROOT,
-  run,
+  runTool,
 } from './tools';
 
 type Manifest = {
@@ -30,41 +30,44 @@ const nativeLibraries = (): string[] =>
   );
 
 /** Asks what Gradle and CocoaPods ask. Returns how many libraries are linked. */
-export function checkAutolinking(): number {
-  const { dependencies }: Autolinking = JSON.parse(reactNative('config'));
+export async function checkAutolinking(): Promise<number> {
+  const { dependencies }: Autolinking = JSON.parse(await reactNative('config'));
   const libraries = nativeLibraries();
   for (const platform of PLATFORMS) {
     const unlinked = libraries.filter(
       name => !dependencies[name]?.platforms[platform],
     );
     if (unlinked.length > 0) {
-      throw new Error(`Not autolinked on ${platform}: ${unlinked.join(', ')}`);
+      throw new ScriptError(
+        `Not autolinked on ${platform}: ${unlinked.join(', ')}`,
+      );
     }
   }
   return libraries.length;
 }
 
 /** Generates each library's native interface. Returns how many there are. */
-export function checkCodegen(): number {
+export async function checkCodegen(): Promise<number> {
   const specs = nativeLibraries().flatMap(
     name => manifestIn(installed(name)).codegenConfig?.name ?? [],
   );
   for (const platform of PLATFORMS) {
     const output = path.join(BUILD, 'codegen', platform);
     rmSync(output, { recursive: true, force: true });
-    run(process.execPath, [
+    await runTool(
+      process.execPath,
       installed('react-native/scripts/generate-codegen-artifacts.js'),
       `--path=${ROOT}`,
       `--targetPlatform=${platform}`,
       `--outputPath=${output}`,
       '--forceOutputPath',
-    ]);
+    );
     const made = readdirSync(output, { recursive: true, encoding: 'utf8' }).map(
       file => path.parse(file).name,
     );
     const missing = specs.filter(spec => !made.includes(spec));
     if (missing.length > 0) {
-      throw new Error(
+      throw new ScriptError(
         `No ${platform} code generated for: ${missing.join(', ')}`,
       );
     }

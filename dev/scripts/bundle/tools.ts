@@ -1,7 +1,7 @@
-import { execFileSync } from 'node:child_process';
 import path from 'node:path';
 
-export const ROOT = path.resolve(__dirname, '../../..');
+import { ROOT, run, ScriptError } from '../script';
+
 export const BUILD = path.join(ROOT, 'build');
 
 export const PLATFORMS = ['android', 'ios'] as const;
@@ -10,15 +10,16 @@ export type Platform = (typeof PLATFORMS)[number];
 export const installed = (...parts: string[]): string =>
   path.join(ROOT, 'node_modules', ...parts);
 
-/** Returns what the program printed. Its errors go straight to the terminal. */
-export function run(program: string, args: string[]): string {
-  return execFileSync(program, args, {
-    cwd: ROOT,
-    encoding: 'utf8',
-    maxBuffer: Infinity,
+/** Resolves with what the tool printed. Its errors go to the terminal. */
+export async function runTool(...command: string[]): Promise<string> {
+  const { code, output } = await run(command, {
     stdio: ['ignore', 'pipe', 'inherit'],
   });
+  if (code !== 0) {
+    throw new ScriptError(`${output}\nFailed: ${command.join(' ')}`);
+  }
+  return output;
 }
 
-export const reactNative = (...args: string[]): string =>
-  run(process.execPath, [installed('react-native/cli.js'), ...args]);
+export const reactNative = (...args: string[]): Promise<string> =>
+  runTool(process.execPath, installed('react-native/cli.js'), ...args);
