@@ -72,11 +72,12 @@ runScript(async () => {
   mkdirSync(BUILD, { recursive: true });
   PLATFORMS.forEach(platform => rmSync(bytecodeOf(platform), { force: true }));
 
-  console.log(
-    `Autolinking: ${await checkAutolinking()} libraries on each platform`,
-  );
-  console.log(`Codegen: ${await checkCodegen()} libraries on each platform`);
   for (const platform of PLATFORMS) {
+    const linked = await checkAutolinking(platform);
+    const generated = await checkCodegen(platform);
+    console.log(
+      `${platform}: ${linked} libraries autolinked, ${generated} through codegen`,
+    );
     await buildRelease(platform);
     await bundle('dev/phone/index.tsx', 'goline-dev', platform);
   }

@@ -5,18 +5,23 @@ import {
   Camera,
   getDefaultCameraDevice,
   useCameraDevice,
+  useObjectOutput,
   usePhotoOutput,
   VisionCamera,
 } from 'react-native-vision-camera';
 import { useBarcodeScannerOutput } from 'react-native-vision-camera-barcode-scanner';
 
 import { camera } from '../../src/adapters/native/camera/camera';
+import { Scanner as IosScanner } from '../../src/adapters/native/camera/Scanner.ios.tsx';
+import { Scanner as AndroidScanner } from '../../src/adapters/native/camera/Scanner.tsx';
 
 jest.mock('react-native-vision-camera', () => ({
   Camera: jest.fn(),
   CommonResolutions: {},
   getDefaultCameraDevice: jest.fn(),
   useCameraDevice: jest.fn(),
+  isScannedCode: object => 'value' in object,
+  useObjectOutput: jest.fn(),
   usePhotoOutput: jest.fn(),
   VisionCamera: { requestCameraPermission: jest.fn() },
 }));
@@ -24,7 +29,7 @@ jest.mock('react-native-vision-camera-barcode-scanner', () => ({
   useBarcodeScannerOutput: jest.fn(),
 }));
 
-const { Scanner, Viewfinder } = camera;
+const { Viewfinder } = camera;
 const capturePhotoToFile = jest.fn();
 const onError = jest.fn();
 const preview = () => Camera.mock.lastCall[0];
@@ -119,11 +124,20 @@ describe('the viewfinder', () => {
   });
 });
 
-describe('the scanner', () => {
+test('the scanner on iOS passes on only codes that hold text', () => {
+  const onCode = jest.fn();
+  render(<IosScanner torch={false} onCode={onCode} onError={onError} />);
+  const [{ onObjectsScanned }] = useObjectOutput.mock.lastCall;
+  onObjectsScanned([]);
+  onObjectsScanned([{}, { value: undefined }, { value: 'DT-012' }]);
+  expect(onCode.mock.calls).toEqual([['DT-012']]);
+});
+
+describe('the scanner on Android', () => {
   const onCode = jest.fn();
 
   function open() {
-    render(<Scanner torch={false} onCode={onCode} onError={onError} />);
+    render(<AndroidScanner torch={false} onCode={onCode} onError={onError} />);
     return useBarcodeScannerOutput.mock.lastCall[0];
   }
 

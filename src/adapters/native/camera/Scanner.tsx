@@ -13,6 +13,7 @@ const FORMATS: TargetBarcodeFormat[] = ['qr-code'];
 
 const FAILED = 'The code could not be scanned. Type the fleet number instead.';
 
+/** Android's scanner. Its model ships in the app, so it needs no signal. */
 export function Scanner({
   torch,
   onCode,
