@@ -10,8 +10,7 @@ service cloud.firestore {
     // Who is asking
 
     function hasCompanyClaim() {
-      return request.auth != null
-        && request.auth.token.get('companyId', null) == companyId;
+      return request.auth != null && request.auth.token.get('companyId', null) == companyId;
     }
 
     // The only document that a rule reads. A batch of any size pays for it once.
@@ -51,15 +50,12 @@ service cloud.firestore {
     function isMoment(v) { return v is timestamp && v >= timestamp.value(0); }
 
     function hasValidPlace(d) {
-      return isWithin(d.get('lat', 0), -90, 90)
-        && isWithin(d.get('lng', 0), -180, 180);
+      return isWithin(d.get('lat', 0), -90, 90) && isWithin(d.get('lng', 0), -180, 180);
     }
 
     // Writes
 
-    function changed() {
-      return request.resource.data.diff(resource.data).affectedKeys();
-    }
+    function changed() { return request.resource.data.diff(resource.data).affectedKeys(); }
 
     // What every new record carries, and no field beyond `fields`.
     function isSigned(d, id, author, fields) {
@@ -78,9 +74,7 @@ service cloud.firestore {
     }
 
     function isNewEdit(edit) {
-      return edit.keys().hasOnly(['id', 'at'])
-        && isId(edit.id)
-        && edit.at == request.time;
+      return edit.keys().hasOnly(['id', 'at']) && isId(edit.id) && edit.at == request.time;
     }
 
     // What the office publishes
@@ -111,13 +105,16 @@ service cloud.firestore {
             : !('completedAt' in keys));
       }
 
+      // Unlike ==, diff() takes the office's 2.0 and a phone's 2 for one value.
+      function isSame(a, b) { return {'v': a}.diff({'v': b}).affectedKeys().size() == 0; }
+
       // An empty slice is an error, so the first and last task are guarded.
       function finishesOnly(i, before, after) {
         let count = before.size();
         return after is list && after.size() == count
           && i is int && i >= 0 && i < count
-          && (i == 0 || after[0:i] == before[0:i])
-          && (i == count - 1 || after[i + 1:count] == before[i + 1:count])
+          && (i == 0 || isSame(after[0:i], before[0:i]))
+          && (i == count - 1 || isSame(after[i + 1:count], before[i + 1:count]))
           && after[i].diff(before[i]).affectedKeys().hasOnly(['status'])
           && after[i].status == 'done';
       }
@@ -193,8 +190,7 @@ service cloud.firestore {
 
       allow read: if isCrew();
       allow create: if isOperator() && isOpening(request.resource.data);
-      allow update: if isOperator()
-        && (isReplay('userId') || isEditOfOpenShift(request.resource.data));
+      allow update: if isOperator() && (isReplay('userId') || isEditOfOpenShift(request.resource.data));
     }
 
     match /defects/{id} {
@@ -263,17 +259,14 @@ service cloud.firestore {
 
     match /photos/{id} {
       // An issue report's screenshot follows the report's own rules.
-      function maySend(d) {
-        return d.ownerType == 'issue' ? isMember() : isCrew();
-      }
+      function maySend(d) { return d.ownerType == 'issue' ? isMember() : isCrew(); }
 
       function isPhoto(d) {
         return isSigned(d, id, 'userId', ['ownerType', 'ownerId', 'width', 'height',
             'createdAt', 'remoteUrl', 'uploadState'])
           && d.ownerType in ['prestart', 'defect', 'sheet', 'issue']
           && isId(d.ownerId)
-          && isWhole(d.width, 1, 1600)
-          && isWhole(d.height, 1, 1600)
+          && isWhole(d.width, 1, 1600) && isWhole(d.height, 1, 1600)
           && isMoment(d.createdAt)
           && isFilled(d.remoteUrl, 4096)
           && d.uploadState == 'uploaded';
