@@ -18,6 +18,9 @@ export const LIMITS = {
   measurement: 999_999_999,
   templateVersion: 1_000_000_000,
   entryMinutes: 720,
+  /** How far back time can be entered, and is checked for overlap. */
+  entryDaysBack: 90,
+  shiftHours: 72,
   /** A whole record as UTF-8 JSON; Firestore stops at 1 MiB. */
   recordBytes: 800_000,
 } as const;

@@ -16,6 +16,17 @@ export type CollectionName =
 /** Stands for the server's time of the write that carries it. */
 export const SERVER_TIME = Symbol('server time');
 
+/** In an edit, changes one element of a list and leaves the rest as stored. */
+export class ListPatch {
+  readonly index: number;
+  readonly fields: Fields;
+
+  constructor(index: number, fields: Fields) {
+    this.index = index;
+    this.fields = fields;
+  }
+}
+
 /**
  * A document's fields. Datetimes (`at`, `scheduledStart` and names that end in
  * `At`) cross this port as epoch milliseconds, with microseconds as the
@@ -65,7 +76,10 @@ export type Office = {
     decide: (current: OfficeDoc | null) => Fields | null,
   ): Promise<void>;
   /** Calls back whenever the server, never a cache, reports on the query. */
-  watch(query: OfficeQuery, onChange: () => void): Unsubscribe;
+  watch(
+    query: Pick<OfficeQuery, 'collection' | 'where'>,
+    onChange: () => void,
+  ): Unsubscribe;
   /** Makes watches reconnect now instead of waiting out their own back-off. */
   wakeWatches(): Promise<void>;
 };

@@ -42,8 +42,6 @@ const editOfJob = z.object({
   madeAt: moment,
   /** The job's `updatedAt` as the phone had it when the edit was made. */
   base: moment,
-  /** This phone's edits of the job that were still unsent then. */
-  follows: z.array(id),
 });
 
 export const jobEditSchema = z.discriminatedUnion('type', [

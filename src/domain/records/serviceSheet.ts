@@ -49,3 +49,4 @@ export const newServiceSheetSchema = serviceSheetSchema.extend({
 
 export type SheetAnswer = z.infer<typeof answerSchema>;
 export type ServiceSheet = z.infer<typeof serviceSheetSchema>;
+export type NewServiceSheet = z.infer<typeof newServiceSheetSchema>;

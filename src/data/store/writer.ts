@@ -1,0 +1,85 @@
+import type { Store } from '@reduxjs/toolkit';
+
+import { Refusal } from '../../domain/refusal';
+import type { Disk } from './disk';
+import { tablePrefix, type Owner } from './keys';
+import { rowOf, rowsChanged } from './rows';
+import type { State } from './state';
+import { statusChanged } from './status';
+import { put, type Change, type Table } from './table';
+
+export type Writer = {
+  /**
+   * Works out changes from the latest state, saves them in one storage write,
+   * and only then shows them. Nothing else is saved in between.
+   */
+  save(plan: (state: State) => readonly Change[]): Promise<void>;
+  /**
+   * For drafts: shows a change at once and saves it behind. A failed write
+   * sets `draftUnsaved`, and the next change tries it again.
+   */
+  amend<Row>(
+    table: Table<Row>,
+    id: string,
+    update: (row: Row) => Row,
+  ): Promise<void>;
+};
+
+export function createWriter(
+  disk: Disk,
+  store: Store<State>,
+  owner: Owner | null,
+  isOpen: () => boolean,
+): Writer {
+  const keyOf = (table: Table<unknown>, id: string): string =>
+    tablePrefix(table, owner) + id;
+  const unsaved = new Map<string, { table: Table<unknown>; id: string }>();
+
+  function write(changes: readonly Change[]): Promise<void> {
+    const apart = changes.filter(change => change.table.apart).length;
+    if (apart && apart < changes.length) {
+      throw new Error('One save cannot span two databases');
+    }
+    return (apart ? disk.fleet : disk.work).write(
+      changes.map(({ table, id, row }) => [keyOf(table, id), row]),
+    );
+  }
+
+  async function saveAmended(): Promise<void> {
+    if (!unsaved.size || !isOpen()) return;
+    const due = [...unsaved];
+    unsaved.clear();
+    try {
+      await write(
+        due.map(([, { table, id }]) => ({
+          table,
+          id,
+          row: rowOf(store.getState(), table, id) ?? null,
+        })),
+      );
+      store.dispatch(statusChanged({ draftUnsaved: false }));
+    } catch {
+      due.forEach(([key, place]) => unsaved.set(key, place));
+      store.dispatch(statusChanged({ draftUnsaved: true }));
+    }
+  }
+
+  return {
+    save: plan =>
+      disk.inTurn(async () => {
+        if (!isOpen()) throw new Refusal('You have been signed out.');
+        const changes = plan(store.getState());
+        if (!changes.length) return;
+        await write(changes);
+        store.dispatch(rowsChanged(changes));
+      }),
+
+    async amend(table, id, update) {
+      const row = rowOf(store.getState(), table, id);
+      if (row === undefined || !isOpen()) return;
+      store.dispatch(rowsChanged([put(table, id, update(row))]));
+      unsaved.set(keyOf(table, id), { table, id });
+      await disk.inTurn(saveAmended);
+    },
+  };
+}
