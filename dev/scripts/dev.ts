@@ -2,7 +2,6 @@
 import path from 'node:path';
 
 import { DEMO_LOGINS } from '../demo/logins';
-import { seedDemo } from '../demo/seed';
 import { HOST } from '../endpoints';
 import { PORTS } from '../environment';
 import { startEmulators } from './emulators';
@@ -41,6 +40,7 @@ runScript(async () => {
 
   // Before the preview is served, so that an open tab never meets half a company.
   console.log('Loading the demo quarry…');
+  const { seedDemo } = await import('../demo/seed');
   await Promise.race([seedDemo(), failure]);
   await servePreview();
 

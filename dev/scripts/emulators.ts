@@ -1,13 +1,26 @@
 import { spawn } from 'node:child_process';
-import { appendFileSync, mkdirSync, rmSync, writeFileSync } from 'node:fs';
+import {
+  mkdirSync,
+  openSync,
+  readFileSync,
+  rmSync,
+  writeFileSync,
+} from 'node:fs';
 import path from 'node:path';
-import { createInterface } from 'node:readline';
+import { setTimeout as sleep } from 'node:timers/promises';
 
 import deployed from '../../firebase.json';
 import { HOST, PROJECT_ID } from '../endpoints';
 import { NO_CLOUD_ENV, PORT_OFFSET, PORTS } from '../environment';
 import { requireFreePort, requireProgram } from './prerequisites';
-import { beforeLeaving, exitCodeOf, ROOT, run, ScriptError } from './script';
+import {
+  beforeLeaving,
+  exitCodeOf,
+  ROOT,
+  run,
+  ScriptError,
+  throwIfLeaving,
+} from './script';
 
 const FOLDER = path.join(ROOT, `dev/.run/emulators-${PORT_OFFSET}`);
 const LOG = path.join(FOLDER, 'emulators.log');
@@ -90,6 +103,8 @@ export async function startEmulators(): Promise<Emulators> {
   await buildFunctions();
   writeSettings();
 
+  // A file, not a pipe, which would break the CLI's shutdown if we had gone.
+  const log = openSync(LOG, 'a');
   const cli = spawn(
     'firebase',
     [
@@ -100,6 +115,7 @@ export async function startEmulators(): Promise<Emulators> {
     ],
     {
       cwd: FOLDER,
+      stdio: ['pipe', log, log],
       // Out of Ctrl-C's reach: interrupted as it starts, it leaves Java running.
       detached: true,
       env: {
@@ -114,23 +130,18 @@ export async function startEmulators(): Promise<Emulators> {
   );
   const exitCode = exitCodeOf(cli);
   beforeLeaving(() => {
-    cli.stdin.end();
+    cli.stdin?.end();
     return exitCode;
   });
 
-  for (const stream of [cli.stdout, cli.stderr]) {
-    stream.on('data', chunk => appendFileSync(LOG, chunk));
-  }
   const failure = exitCode.then(() => {
     throw new ScriptError(
       `The emulators stopped. See ${path.relative(ROOT, LOG)}.`,
     );
   });
-  const ready = new Promise<void>(resolve => {
-    createInterface(cli.stdout).on('line', line => {
-      if (line === 'ready') resolve();
-    });
-  });
-  await Promise.race([ready, failure]);
+  while (!/^ready$/m.test(readFileSync(LOG, 'utf8'))) {
+    await Promise.race([sleep(100), failure]);
+  }
+  throwIfLeaving();
   return { failure };
 }

@@ -16,6 +16,11 @@ export function beforeLeaving(cleanUp: () => Promise<unknown>): void {
   cleanUps.push(cleanUp);
 }
 
+/** Keeps an interrupted script from going on to its next step. */
+export function throwIfLeaving(): void {
+  if (leaving) throw new ScriptError('Interrupted.');
+}
+
 async function leave(code: number): Promise<void> {
   if (leaving) return;
   leaving = true;
@@ -51,6 +56,7 @@ export async function run(
   [command = '', ...args]: readonly string[],
   options: SpawnOptions = {},
 ): Promise<{ code: number; output: string }> {
+  throwIfLeaving();
   const child = spawn(command, args, { cwd: ROOT, ...options });
   const exitCode = exitCodeOf(child);
   beforeLeaving(() => {
