@@ -41,6 +41,8 @@ export const prestartDraftSchema = draft.extend({
   answers: z.array(prestartAnswerSchema),
   smu: typed,
   lowSmuReason: typed,
+  /** It replaced a draft that had grown too old to count as today's check. */
+  restarted: z.boolean().optional(),
 });
 
 const sheetAnswerSchema = z.object({

@@ -4,8 +4,8 @@ import { readShiftHours, readSmu, roundTo } from './input/numbers';
 import { LIMITS } from './limits';
 import type { Shift, ShiftEdit } from './records/shift';
 import type { Checked } from './refusal';
-import { HOUR } from './time';
-import { sayNumber, saySmu } from './wording';
+import { HOUR, MINUTE } from './time';
+import { sayMinutes, sayNumber, saySmu } from './wording';
 
 const LONGEST_BELIEVED = 16 * HOUR;
 
@@ -77,4 +77,10 @@ export function shiftChanges(
   return edit.finishSmu < shift.startSmu
     ? null
     : { status: 'closed', finishSmu: edit.finishSmu, endAt: edit.endAt };
+}
+
+export function sayElapsed(shift: Shift, now: number): string {
+  const elapsed = elapsedOf(shift, now);
+  if (elapsed !== null) return sayMinutes(elapsed / MINUTE);
+  return now < shift.startAt ? 'Clock changed' : 'Over 16 h';
 }

@@ -3,6 +3,7 @@ import { format } from 'date-fns/format';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 
 import type { Defect, Severity } from './records/defect';
+import type { Coordinates } from './records/fields';
 import type { JobStatus } from './records/job';
 import type { Role } from './records/user';
 import { CLOCK_SKEW, MINUTE } from './time';
@@ -57,6 +58,14 @@ export function sayMinutes(minutes: number): string {
   ];
   return parts.filter(Boolean).join(' ');
 }
+
+export const sayPlace = ({
+  lat,
+  lng,
+}: Partial<Coordinates>): string | undefined =>
+  lat === undefined || lng === undefined
+    ? undefined
+    : `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
 
 /** Joins the parts that are there into one line of small print. */
 export const sayAll = (...parts: (string | false | undefined)[]): string =>

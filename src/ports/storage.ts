@@ -1,4 +1,4 @@
-/** One database of strings. Each call is atomic; two calls are not. */
+/** One database of strings. A call of up to 999 keys is atomic; two are not. */
 export type KeyValueStorage = {
   getAllKeys(): Promise<string[]>;
   getMany(keys: string[]): Promise<Record<string, string | null>>;

@@ -21,6 +21,9 @@ async function reloadAssets(workspace: Workspace): Promise<void> {
   } while (page.length === ASSETS_A_PAGE);
 
   const { rows, unreadable } = sortOut(tables.assets, docs);
+  // Storage splits a very large write. Oldest first, one that is cut short
+  // leaves the cursor behind all that is missing.
+  rows.sort((a, b) => a.updatedAt - b.updatedAt);
   await workspace.save(state =>
     mirror(state, tables.assets, rows, row => row.id),
   );

@@ -4,7 +4,7 @@ import type { Role } from '../../domain/records/user';
 import { rowOf } from '../store/rows';
 import type { State } from '../store/state';
 import { ONLY } from '../store/table';
-import { tables, type Session } from '../tables';
+import { tables, type Session, type ThemeChoice } from '../tables';
 
 export const selectSession = (state: State): Session | undefined =>
   rowOf(state, tables.session, ONLY);
@@ -23,3 +23,6 @@ export const selectRoles: (state: State) => Role[] = createSelector(
       ? session.user.roles.filter(role => session.claimedRoles.includes(role))
       : [],
 );
+
+export const selectThemeChoice = (state: State): ThemeChoice =>
+  rowOf(state, tables.theme, ONLY) ?? 'system';

@@ -18,6 +18,8 @@ export type Status = {
   /** Items sent since the queue was last idle. */
   sentInRun: number;
   firstDownload: { done: string[]; problem?: string };
+  /** The user is looking for a screen to attach to an issue report. */
+  capturing: boolean;
 };
 
 const initialState: Status = {
@@ -32,6 +34,7 @@ const initialState: Status = {
   uploadingIds: [],
   sentInRun: 0,
   firstDownload: { done: [] },
+  capturing: false,
 };
 
 const slice = createSlice({

@@ -25,15 +25,14 @@ function indexedWords(text: string): string[] {
     });
 }
 
-/** Returns a search of these entries that keeps their order. */
-export function searchOver(
+function indexOf(
   entries: readonly Entry[],
   components: readonly AssetComponent[],
-): (typed: string) => readonly Entry[] {
+): MiniSearch {
   const names = new Map(
     components.map(each => [each.id, `${each.code} ${each.name}`]),
   );
-  const index = new MiniSearch<{ id: number; text: string }>({
+  const index = new MiniSearch({
     fields: ['text'],
     tokenize: indexedWords,
     searchOptions: {
@@ -55,8 +54,18 @@ export function searchOver(
       ].join(' '),
     })),
   );
+  return index;
+}
+
+/** Returns a search that keeps the entries' order, and indexes on first use. */
+export function searchOver(
+  entries: readonly Entry[],
+  components: readonly AssetComponent[],
+): (typed: string) => readonly Entry[] {
+  let index: MiniSearch | undefined;
   return typed => {
     if (!wordsOf(typed).length) return entries;
+    index ??= indexOf(entries, components);
     const found = new Set(index.search(typed).map(result => result.id));
     return entries.filter((_, id) => found.has(id));
   };

@@ -44,3 +44,14 @@ export function smuTrend(entries: readonly Entry[]): Trend {
     });
   return { key: 'smu', text: 'SMU', unit: 'h', points };
 }
+
+/** By measurement, its latest value on any sheet but the one being filled in. */
+export const previousValues = (
+  entries: readonly Entry[],
+  sheetId: string,
+): Map<string, TrendPoint | undefined> =>
+  new Map(
+    measurementTrends(entries.filter(entry => entry.id !== sheetId)).map(
+      trend => [trend.key, trend.points.at(-1)],
+    ),
+  );

@@ -6,7 +6,7 @@ import { LIMITS } from '../limits';
 import type { Job, Task } from '../records/job';
 import type { TakenPhoto } from '../records/photo';
 import type { NewServiceSheet, SheetAnswer } from '../records/serviceSheet';
-import type { Template } from '../records/template';
+import type { Template, TemplateItem } from '../records/template';
 import { Refusal } from '../refusal';
 import { sayNumber } from '../wording';
 
@@ -61,17 +61,18 @@ export const draftOfSheet = (
 export const isAnswered = (answer: SheetDraftAnswer | undefined): boolean =>
   Boolean(answer?.checked || answer?.reading?.trim() || answer?.note?.trim());
 
+export const unansweredProblem = (item: TemplateItem): string =>
+  item.type === 'value'
+    ? 'Enter a reading, or a note saying why not.'
+    : 'Tick it, or add a note saying why not.';
+
 export function itemProblem(
   draft: SheetDraft,
   index: number,
 ): string | undefined {
   const item = draft.template?.items[index];
   const answer = draft.answers[index];
-  if (!isAnswered(answer)) {
-    return item?.type === 'value'
-      ? 'Enter a reading, or a note saying why not.'
-      : 'Tick it, or add a note saying why not.';
-  }
+  if (item && !isAnswered(answer)) return unansweredProblem(item);
   const { reading = '', note = '' } = answer ?? {};
   return (
     (reading.trim() && readMeasurement(reading, item?.unit).problem) ||

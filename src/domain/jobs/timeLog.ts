@@ -6,7 +6,7 @@ import { LIMITS } from '../limits';
 import { id, moment } from '../records/fields';
 import type { TimeEntry } from '../records/timeEntry';
 import { DAY, MINUTE } from '../time';
-import { sayMoment, sayTime } from '../wording';
+import { sayMinutes, sayMoment, sayTime } from '../wording';
 
 export const timerSchema = z.object({ id, jobId: id, startAt: moment });
 export type Timer = z.infer<typeof timerSchema>;
@@ -25,7 +25,7 @@ export const spanOf = (entry: TimeEntry): Span => ({
   endAt: entry.endAt ?? entry.startAt + entry.minutes * MINUTE,
 });
 
-export const saySpan = (span: Span, now: number): string =>
+export const saySpan = (span: Span, now?: number): string =>
   `${sayMoment(span.startAt, now)}–${sayTime(span.endAt)}`;
 
 export const earliestEntry = (now: number): number =>
@@ -62,3 +62,6 @@ export const overlaps = (a: Span, b: Span): boolean =>
     { start: toMinute(a.startAt), end: toMinute(a.endAt) },
     { start: toMinute(b.startAt), end: toMinute(b.endAt) },
   );
+
+export const sayRunning = (timer: Timer, now: number): string =>
+  `Timer running: ${sayMinutes(Math.max(0, minutesOf({ ...timer, endAt: now })))}`;

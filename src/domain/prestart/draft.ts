@@ -48,6 +48,7 @@ export function restartPrestart(
     ...blankPrestart(old.id, old.assetId, template, now),
     answers: template.items.map(item => ({ comment: comments.get(item.id) })),
     photos: old.photos,
+    restarted: true,
   };
 }
 

@@ -5,7 +5,7 @@ import { clipText, tidyText } from '../input/text';
 import { LIMITS } from '../limits';
 import type { PrestartAnswer } from '../records/prestart';
 import { Refusal } from '../refusal';
-import { sayNumber } from '../wording';
+import { sayAll, sayNumber } from '../wording';
 import { gapIn, photosInUse } from './draft';
 
 export function answersOfPrestart(draft: PrestartDraft): PrestartAnswer[] {
@@ -47,3 +47,13 @@ export function describeFailure(answer: PrestartAnswer): string {
     ? `Failed prestart. ${line}`
     : clipText(line, LIMITS.description);
 }
+
+export const sayTally = (answers: readonly PrestartAnswer[]): string =>
+  sayAll(
+    ...Object.entries({ pass: 'passed', fail: 'failed', na: 'N/A' }).map(
+      ([result, word]) => {
+        const count = answers.filter(answer => answer.result === result).length;
+        return count > 0 && `${count} ${word}`;
+      },
+    ),
+  );

@@ -1,0 +1,147 @@
+import { useEffect, useRef, useState } from 'react';
+
+import {
+  readLowSmuReason,
+  submitPrestart,
+} from '../../../data/commands/prestarts';
+import { outbox } from '../../../data/queue/outbox';
+import {
+  selectAsset,
+  selectIsLocked,
+  selectLastSmu,
+} from '../../../data/selectors/assets';
+import { selectOpenShift } from '../../../data/selectors/shifts';
+import { rowOf } from '../../../data/store/rows';
+import { doubtAboutStart, type LastSmu } from '../../../domain/assets/smu';
+import type { PrestartDraft } from '../../../domain/drafts';
+import { readSmu } from '../../../domain/input/numbers';
+import { criticalItems, gapIn } from '../../../domain/prestart/draft';
+import type { Coordinates } from '../../../domain/records/fields';
+import { valueOrRefuse } from '../../../domain/refusal';
+import type { Checklist } from '../../../shared/components/checklist/useChecklist';
+import { useToast } from '../../../shared/components/feedback/Toast';
+import { useAction, type Action } from '../../../shared/hooks/useAction';
+import type { DraftHandle } from '../../../shared/hooks/useDraft';
+import { useDesk } from '../../../shared/hooks/useRuntime';
+import { overHome, useRoutes } from '../../../shared/routes';
+
+/** How long Submit waits to hear of a new lock before going by the phone's. */
+const LOCK_CHECK_MS = 1500;
+
+export type Question =
+  | { about: 'low' | 'high'; smu: number; last: LastSmu }
+  | { about: 'fail' | 'na'; items: string[] };
+
+type SubmitViewModel = Omit<Action, 'run'> & {
+  /** Whether Submit has been tapped, so that gaps are pointed out. */
+  tried: boolean;
+  question?: Question;
+  submit(): void;
+  confirm(): void;
+  cancel(): void;
+};
+
+export function useSubmitViewModel(
+  handle: DraftHandle<PrestartDraft>,
+  checklist: Checklist,
+): SubmitViewModel {
+  const desk = useDesk();
+  const routes = useRoutes();
+  const toast = useToast();
+  const { run, ...action } = useAction();
+  const [tried, setTried] = useState(false);
+  const [questions, setQuestions] = useState<Question[]>([]);
+
+  // Whatever fix has come in by Submit is used; none is waited for.
+  const place = useRef<Coordinates>(undefined);
+  useEffect(() => {
+    void desk.ports.locate().then(found => {
+      if (typeof found === 'object') place.current = found;
+    });
+  }, [desk]);
+
+  function questionsOn(
+    draft: PrestartDraft,
+    smu: number,
+    now: number,
+  ): Question[] {
+    const state = desk.getState();
+    const asset = selectAsset(state, draft.assetId);
+    const unchanged =
+      rowOf(state, outbox.prestart, draft.id)?.record.startSmu === smu;
+    const last =
+      asset && !unchanged ? selectLastSmu(state, asset, now) : undefined;
+    const doubt = last && doubtAboutStart(smu, last, now);
+    return [
+      ...(doubt ? [{ about: doubt, smu, last }] : []),
+      ...(['na', 'fail'] as const)
+        .map(about => ({
+          about,
+          items: criticalItems(draft, about).map(item => item.text),
+        }))
+        .filter(question => question.items.length),
+    ];
+  }
+
+  async function askOrSave(
+    { id, assetId, revising }: PrestartDraft,
+    left: Question[],
+  ): Promise<void> {
+    setQuestions(left);
+    if (left.length) return;
+    await desk
+      .remote(LOCK_CHECK_MS, () => desk.sync.refresh(['locks']))
+      .catch(() => undefined);
+    await submitPrestart(
+      desk,
+      handle.key,
+      revising ? undefined : place.current,
+    );
+
+    const state = desk.getState();
+    if (selectOpenShift(state)?.prestartId === id && !revising) {
+      toast('Prestart saved. Shift started.');
+      routes.dispatch(overHome('ActiveShift', undefined));
+    } else if (selectIsLocked(state, assetId)) {
+      routes.dispatch(
+        overHome('DoNotOperate', {
+          assetId,
+          prestartId: revising ? undefined : id,
+        }),
+      );
+    } else {
+      toast('Prestart saved on this phone');
+      routes.goBack();
+    }
+  }
+
+  return {
+    ...action,
+    tried,
+    question: questions[0],
+    submit: () =>
+      run(async () => {
+        const draft = handle.current();
+        const now = desk.ports.clock.now();
+        if (!draft) return;
+        setTried(true);
+        const { value: smu } = readSmu(draft.smu);
+        if (
+          smu === undefined ||
+          draft.answers.some((_, index) => gapIn(draft, index))
+        ) {
+          return checklist.showNext();
+        }
+        await askOrSave(draft, questionsOn(draft, smu, now));
+      }),
+    confirm: () =>
+      run(async () => {
+        const draft = handle.current();
+        if (!draft) return;
+        if (questions[0]?.about === 'low')
+          valueOrRefuse(readLowSmuReason(draft.lowSmuReason));
+        await askOrSave(draft, questions.slice(1));
+      }),
+    cancel: () => run(async () => setQuestions([])),
+  };
+}

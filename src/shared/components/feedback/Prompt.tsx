@@ -1,0 +1,97 @@
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  Keyboard,
+  Platform,
+  ScrollView,
+  useWindowDimensions,
+} from 'react-native';
+import Dialog from 'react-native-dialog';
+
+import { corner, space, themedStyles } from '../../theme';
+import { BigButton, type BigButtonProps } from '../buttons/BigButton';
+import { Txt } from '../typography/Txt';
+import { ProblemCallout } from './Callout';
+
+type Props = {
+  title: string;
+  message?: string;
+  problem?: string;
+  confirm?: BigButtonProps;
+  cancelLabel?: string;
+  onCancel(): void;
+  children?: ReactNode;
+};
+
+function useKeyboardHeight(): number {
+  const [height, setHeight] = useState(0);
+  useEffect(() => {
+    const listeners = [
+      Keyboard.addListener('keyboardDidShow', event =>
+        setHeight(event.endCoordinates.height),
+      ),
+      Keyboard.addListener('keyboardDidHide', () => setHeight(0)),
+    ];
+    return () => listeners.forEach(listener => listener.remove());
+  }, []);
+  return height;
+}
+
+/** A question in a centred card, open for as long as it is mounted. */
+export function Prompt({
+  title,
+  message,
+  problem,
+  confirm,
+  cancelLabel = 'Cancel',
+  onCancel,
+  children,
+}: Props): ReactElement {
+  const styles = useStyles();
+  const { width, height } = useWindowDimensions();
+  const keyboard = useKeyboardHeight();
+  const frame = {
+    width: Math.min(width - space.huge, 400),
+    maxHeight: (height - keyboard) * 0.85,
+    // The library steps round the keyboard only on iOS.
+    marginBottom: Platform.OS === 'android' ? keyboard : 0,
+  };
+  return (
+    <Dialog.Container
+      visible
+      aria-label={title}
+      onRequestClose={onCancel}
+      contentStyle={{ ...styles.card, ...frame }}
+      blurStyle={styles.ground}
+      headerStyle={styles.unusedHeader}
+    >
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      >
+        <Txt as="title" role="heading">
+          {title}
+        </Txt>
+        {!!message && <Txt>{message}</Txt>}
+        {children}
+        <ProblemCallout problem={problem} />
+        {confirm && <BigButton {...confirm} />}
+        <BigButton look="plain" label={cancelLabel} onPress={onCancel} />
+      </ScrollView>
+    </Dialog.Container>
+  );
+}
+
+const useStyles = themedStyles(palette => ({
+  card: {
+    minWidth: 0,
+    margin: 0,
+    padding: 0,
+    borderRadius: corner.xl,
+    borderWidth: 1,
+    borderColor: palette.dark ? palette.outline : palette.border,
+    backgroundColor: palette.surface,
+  },
+  ground: { backgroundColor: palette.surface },
+  unusedHeader: { margin: 0 },
+  content: { padding: space.xl, gap: space.md },
+}));

@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+
+import { drop } from '../../../data/store/table';
+import { tables, type Notice } from '../../../data/tables';
+import { useAction } from '../../hooks/useAction';
+import { useDesk } from '../../hooks/useRuntime';
+import { LinkButton } from '../buttons/LinkButton';
+import { Callout } from '../feedback/Callout';
+
+/** Something that the office overruled. It stays until it is dismissed. */
+export function NoticeCallout({ notice }: { notice: Notice }): ReactElement {
+  const desk = useDesk();
+  const { run } = useAction();
+  return (
+    <Callout tone="warn" title={notice.title} message={notice.lines.join('\n')}>
+      <LinkButton
+        ink="warn"
+        label="Dismiss"
+        onPress={() =>
+          run(() => desk.save(() => [drop(tables.notices, notice.id)]))
+        }
+      />
+    </Callout>
+  );
+}
