@@ -92,7 +92,7 @@ export default defineConfig(
   {
     files: ['test/**'],
     plugins: { jest },
-    languageOptions: { globals: globals.jest },
+    languageOptions: { globals: { ...globals.jest, ...globals.browser } },
     rules: {
       'jest/no-focused-tests': 'error',
       'jest/no-disabled-tests': 'error',

@@ -1,0 +1,94 @@
+import { test as base, expect } from '@playwright/test';
+
+import { HomePage, SignInPage } from '../../pages';
+import { openCompany } from '../../support/company';
+
+/** One phone: a browser context with storage of its own. */
+class Phone {
+  constructor(page) {
+    this.page = page;
+  }
+
+  async launch(Next = SignInPage) {
+    await this.page.goto('/');
+    return new Next(this.page).shown();
+  }
+
+  async signIn(user) {
+    return (await this.launch()).signIn(user);
+  }
+
+  async goOffline() {
+    // An installed app has its own code with it, signal or not.
+    await this.page.route(
+      url => url.pathname === '/' || url.pathname.startsWith('/assets/'),
+      async route => route.fulfill({ response: await route.fetch() }),
+    );
+    await this.page.context().setOffline(true);
+  }
+
+  goOnline() {
+    return this.page.context().setOffline(false);
+  }
+
+  /** Kills the app and opens it again. */
+  async restart(Next = HomePage) {
+    await this.page.reload();
+    return new Next(this.page).shown();
+  }
+
+  /** Sets the switches of the dev panel. */
+  set(change) {
+    return this.page.evaluate(switches => {
+      const before = JSON.parse(localStorage.getItem('goline-switches'));
+      localStorage.setItem(
+        'goline-switches',
+        JSON.stringify({ ...before, ...switches }),
+      );
+      window.dispatchEvent(new Event('storage'));
+    }, change);
+  }
+
+  /** A real JPEG, as a gallery would hand over. */
+  async jpeg(width = 3200, height = 2400) {
+    const dataUrl = await this.page.evaluate(
+      size => {
+        const canvas = Object.assign(document.createElement('canvas'), size);
+        const pen = canvas.getContext('2d');
+        pen.fillStyle = 'goldenrod';
+        pen.fillRect(0, 0, size.width / 2, size.height);
+        return canvas.toDataURL('image/jpeg');
+      },
+      { width, height },
+    );
+    return {
+      name: 'fault.jpg',
+      mimeType: 'image/jpeg',
+      buffer: Buffer.from(dataUrl.split(',')[1], 'base64'),
+    };
+  }
+}
+
+export const test = base.extend({
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads the pattern.
+  company: async ({}, use) => use(await openCompany()),
+  operator: async ({ company }, use) => use(await company.hire(['operator'])),
+  fitter: async ({ company }, use) => use(await company.hire(['fitter'])),
+
+  /** Any error that the app leaves uncaught fails the test. */
+  async phone({ page }, use) {
+    const phone = Object.assign(new Phone(page), { errors: [] });
+    page.on('pageerror', error => phone.errors.push(error.message));
+    await use(phone);
+    await page.unrouteAll({ behavior: 'ignoreErrors' });
+    expect(phone.errors).toEqual([]);
+  },
+
+  async otherPhone({ browser }, use) {
+    const context = await browser.newContext();
+    await use(new Phone(await context.newPage()));
+    await context.close();
+  },
+});
+
+export { expect };
