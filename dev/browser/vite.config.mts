@@ -42,6 +42,8 @@ export default defineConfig(({ mode }) => ({
     extensions,
   },
   optimizeDeps: { rolldownOptions: { resolve: { extensions } } },
+  // Like an installed app, the built preview opens with no connection.
+  preview: { headers: { 'Cache-Control': 'max-age=3600' } },
   build: {
     outDir: path.join(import.meta.dirname, '../../build/preview'),
     emptyOutDir: true,

@@ -18,13 +18,8 @@ class Phone {
     return (await this.launch()).signIn(user);
   }
 
-  async goOffline() {
-    // An installed app has its own code with it, signal or not.
-    await this.page.route(
-      url => url.pathname === '/' || url.pathname.startsWith('/assets/'),
-      async route => route.fulfill({ response: await route.fetch() }),
-    );
-    await this.page.context().setOffline(true);
+  goOffline() {
+    return this.page.context().setOffline(true);
   }
 
   goOnline() {
@@ -33,8 +28,9 @@ class Phone {
 
   /** Kills the app and opens it again. */
   async restart(Next = HomePage) {
-    await this.page.reload();
-    return new Next(this.page).shown();
+    // Unlike a reload, this takes the app's files from the cache when offline.
+    await this.page.goto('about:blank');
+    return this.launch(Next);
   }
 
   /** Sets the switches of the dev panel. */
@@ -80,7 +76,6 @@ export const test = base.extend({
     const phone = Object.assign(new Phone(page), { errors: [] });
     page.on('pageerror', error => phone.errors.push(error.message));
     await use(phone);
-    await page.unrouteAll({ behavior: 'ignoreErrors' });
     expect(phone.errors).toEqual([]);
   },
 
