@@ -40,3 +40,15 @@ test.each([
   launchImageLibrary.mockResolvedValue(response);
   await expect(pickFromGallery(6)).rejects.toThrow(words);
 });
+
+test('on iOS it answers only once the gallery has left the screen', async () => {
+  jest.useFakeTimers();
+  launchImageLibrary.mockResolvedValue({ assets: [{ uri: 'file:///a' }] });
+  const picked = jest.fn();
+  pickFromGallery(1).then(picked);
+  await jest.advanceTimersByTimeAsync(500);
+  expect(picked).not.toHaveBeenCalled();
+  await jest.runAllTimersAsync();
+  expect(picked).toHaveBeenCalledWith(['file:///a']);
+  jest.useRealTimers();
+});
