@@ -72,9 +72,11 @@ export function outOfRange(
 
 export function sayRange({ min, max, unit }: Range): string | undefined {
   if (min === undefined) {
-    return max === undefined ? undefined : `At most ${sayNumber(max, unit)}`;
+    return max === undefined
+      ? undefined
+      : `Expected at most ${sayNumber(max, unit)}`;
   }
   return max === undefined
-    ? `At least ${sayNumber(min, unit)}`
-    : `Range ${sayNumber(min)} to ${sayNumber(max, unit)}`;
+    ? `Expected at least ${sayNumber(min, unit)}`
+    : `Expected ${sayNumber(min)} to ${sayNumber(max, unit)}`;
 }

@@ -1,4 +1,4 @@
-import { itemOfAnswer } from '../checklist';
+import { itemOfAnswer, outOfRange } from '../checklist';
 import type { DraftPhoto, PrestartDraft } from '../drafts';
 import { readMeasurement } from '../input/numbers';
 import { readText } from '../input/text';
@@ -108,10 +108,28 @@ const itemsAnswered = (
 ): TemplateItem[] =>
   draft.template.items.filter((_, at) => draft.answers[at]?.result === result);
 
-export const criticalItems = (
-  draft: PrestartDraft,
-  result: 'fail' | 'na',
-): TemplateItem[] => itemsAnswered(draft, result).filter(item => item.critical);
+export type Concern = { about: 'range' | 'na' | 'fail'; items: string[] };
+
+/** What is confirmed before a prestart is submitted, the gravest last. */
+export function concernsIn(draft: PrestartDraft): Concern[] {
+  const isCritical = (item: TemplateItem): boolean => item.critical;
+  const passedOutOfRange = draft.template.items.filter((item, at) => {
+    const { result, reading = '' } = draft.answers[at] ?? {};
+    return (
+      result === 'pass' &&
+      outOfRange(readMeasurement(reading, item.unit).value, item)
+    );
+  });
+  return (
+    [
+      ['range', passedOutOfRange],
+      ['na', itemsAnswered(draft, 'na').filter(isCritical)],
+      ['fail', itemsAnswered(draft, 'fail').filter(isCritical)],
+    ] as const
+  )
+    .map(([about, items]) => ({ about, items: items.map(item => item.text) }))
+    .filter(concern => concern.items.length);
+}
 
 /** The photos that go with the prestart: those on items that still fail. */
 export function photosInUse(draft: PrestartDraft): DraftPhoto[] {

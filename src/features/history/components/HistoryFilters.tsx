@@ -1,8 +1,12 @@
 import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Chip, ChipRail } from '../../../shared/components/buttons/Chip';
+import { LinkButton } from '../../../shared/components/buttons/LinkButton';
 import { Prompt } from '../../../shared/components/feedback/Prompt';
 import { RadioRows } from '../../../shared/components/forms/RadioRows';
+import { Line } from '../../../shared/components/layout/Stacks';
+import { space } from '../../../shared/theme';
 import {
   KIND_FILTERS,
   type HistoryViewModel,
@@ -20,16 +24,8 @@ export function HistoryFilters({
   const components = asset?.components ?? [];
   const component = components.find(each => each.id === narrowing.componentId);
   return (
-    <>
+    <View style={styles.filters}>
       <ChipRail>
-        {component && (
-          <Chip
-            chosen
-            icon="close"
-            label={component.name}
-            onPress={() => narrow({ componentId: undefined })}
-          />
-        )}
         {(Object.keys(KIND_FILTERS) as Narrowing['filter'][]).map(filter => (
           <Chip
             key={filter}
@@ -38,14 +34,23 @@ export function HistoryFilters({
             onPress={() => narrow({ filter })}
           />
         ))}
-        {components.length > 0 && (
-          <Chip
+      </ChipRail>
+      {components.length > 0 && (
+        <Line wrap spread>
+          <LinkButton
             icon="filter-variant"
-            label="Component"
+            label={component?.name ?? 'Any component'}
             onPress={() => setChoosing(true)}
           />
-        )}
-      </ChipRail>
+          {component && (
+            <LinkButton
+              icon="close"
+              label="Clear"
+              onPress={() => narrow({ componentId: undefined })}
+            />
+          )}
+        </Line>
+      )}
       {choosing && (
         <Prompt
           title="Component"
@@ -68,6 +73,8 @@ export function HistoryFilters({
           />
         </Prompt>
       )}
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ filters: { marginBottom: -space.lg } });

@@ -10,6 +10,7 @@ import { Panel } from '../../../shared/components/layout/Panel';
 import { SyncCard } from '../../../shared/components/records/SyncCard';
 import type { PickerPurpose, ScreenProps } from '../../../shared/routes';
 import { LockedMachines } from '../components/LockedMachines';
+import { NextShift } from '../components/NextShift';
 import { Notices } from '../components/Notices';
 import { ShiftCard } from '../components/ShiftCard';
 import { TimerCard } from '../components/TimerCard';
@@ -22,6 +23,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
     useHomeViewModel();
   const pickMachine = (purpose: PickerPurpose) => () =>
     navigation.navigate('AssetPicker', { purpose });
+  const canStartShift = roles.includes('operator') && !shift;
   const isFitter = roles.includes('fitter');
 
   return (
@@ -47,8 +49,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
         </Tap>
       }
       footer={
-        roles.includes('operator') &&
-        !shift && (
+        canStartShift && (
           <BigButton
             label="Start shift"
             icon="play"
@@ -60,6 +61,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
     >
       <Notices />
       {shift && <ShiftCard shift={shift} />}
+      {canStartShift && <NextShift />}
       <TimerCard />
       {lacksRole && (
         <Blank

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { smuDifference } from '../../../domain/assets/smu';
 import type { PrestartDraft } from '../../../domain/drafts';
 import { LIMITS } from '../../../domain/limits';
+import type { Concern } from '../../../domain/prestart/draft';
 import { sayMoment, saySmu } from '../../../domain/wording';
 import { Prompt } from '../../../shared/components/feedback/Prompt';
 import { QuickWords } from '../../../shared/components/forms/QuickWords';
@@ -12,24 +13,33 @@ import type { Question } from '../viewmodels/useSubmitViewModel';
 
 const REASONS = ['Meter replaced', 'Last reading was wrong'];
 
-function wordsFor(question: Question): {
-  title: string;
-  message: string;
-  label: string;
-} {
+type Words = { title: string; message: string; label: string };
+
+const CONCERNS: Record<Concern['about'], Words> = {
+  range: {
+    title: 'A passed reading is out of range',
+    message:
+      'If the reading is right and the machine is not, go back and fail it.',
+    label: 'Pass it anyway',
+  },
+  na: {
+    title: 'A critical item is marked N/A',
+    message: 'Use N/A only for what this machine does not have.',
+    label: 'It does not apply',
+  },
+  fail: {
+    title: 'A critical item failed',
+    message:
+      'The machine will be marked “Do not operate” and no shift will start. Only the office can clear it.',
+    label: 'Submit and stand it down',
+  },
+};
+
+function wordsFor(question: Question): Words {
   if ('items' in question) {
+    const words = CONCERNS[question.about];
     const list = question.items.map(text => `• ${text}`).join('\n');
-    return question.about === 'fail'
-      ? {
-          title: 'A critical item failed',
-          message: `${list}\n\nThe machine will be marked “Do not operate” and no shift will start. Only the office can clear it.`,
-          label: 'Submit and stand it down',
-        }
-      : {
-          title: 'A critical item is marked N/A',
-          message: `${list}\n\nUse N/A only for what this machine does not have.`,
-          label: 'It does not apply',
-        };
+    return { ...words, message: `${list}\n\n${words.message}` };
   }
   const { smu, last } = question;
   return question.about === 'low'

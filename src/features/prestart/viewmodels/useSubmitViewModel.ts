@@ -15,7 +15,11 @@ import { rowOf } from '../../../data/store/rows';
 import { doubtAboutStart, type LastSmu } from '../../../domain/assets/smu';
 import type { PrestartDraft } from '../../../domain/drafts';
 import { readSmu } from '../../../domain/input/numbers';
-import { criticalItems, gapIn } from '../../../domain/prestart/draft';
+import {
+  concernsIn,
+  gapIn,
+  type Concern,
+} from '../../../domain/prestart/draft';
 import type { Coordinates } from '../../../domain/records/fields';
 import { valueOrRefuse } from '../../../domain/refusal';
 import type { Checklist } from '../../../shared/components/checklist/useChecklist';
@@ -29,8 +33,7 @@ import { overHome, useRoutes } from '../../../shared/routes';
 const LOCK_CHECK_MS = 1500;
 
 export type Question =
-  | { about: 'low' | 'high'; smu: number; last: LastSmu }
-  | { about: 'fail' | 'na'; items: string[] };
+  { about: 'low' | 'high'; smu: number; last: LastSmu } | Concern;
 
 type SubmitViewModel = Omit<Action, 'run'> & {
   /** Whether Submit has been tapped, so that gaps are pointed out. */
@@ -74,12 +77,7 @@ export function useSubmitViewModel(
     const doubt = last && doubtAboutStart(smu, last, now);
     return [
       ...(doubt ? [{ about: doubt, smu, last }] : []),
-      ...(['na', 'fail'] as const)
-        .map(about => ({
-          about,
-          items: criticalItems(draft, about).map(item => item.text),
-        }))
-        .filter(question => question.items.length),
+      ...concernsIn(draft),
     ];
   }
 

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { corner, themedStyles, touch } from '../../theme';
+import { corner, space, themedStyles, touch } from '../../theme';
 import { Glyph, type GlyphName } from '../typography/Glyph';
+import { Txt } from '../typography/Txt';
 import { Tap } from './Tap';
 
 type Props = {
@@ -11,6 +12,8 @@ type Props = {
   /** For a gradient header or a camera view. */
   onFill?: boolean;
   large?: boolean;
+  /** A word under an icon that does not explain itself. */
+  caption?: string;
 };
 
 export function SquareButton({
@@ -19,6 +22,7 @@ export function SquareButton({
   onPress,
   onFill,
   large,
+  caption,
 }: Props): ReactElement {
   const styles = useStyles();
   return (
@@ -32,6 +36,11 @@ export function SquareButton({
         size={large ? 28 : 24}
         ink={onFill ? 'onFill' : 'text'}
       />
+      {!!caption && (
+        <Txt as="small" maxFontSizeMultiplier={1.2} style={styles.caption}>
+          {caption}
+        </Txt>
+      )}
     </Tap>
   );
 }
@@ -45,5 +54,6 @@ const useStyles = themedStyles(palette => ({
     backgroundColor: palette.inset,
   },
   glass: { borderColor: palette.glassEdge, backgroundColor: palette.glass },
+  caption: { paddingHorizontal: space.sm, paddingBottom: 2 },
   large: { minWidth: touch.glove, minHeight: touch.glove },
 }));

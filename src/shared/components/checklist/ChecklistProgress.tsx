@@ -37,11 +37,13 @@ export function ChecklistProgress({ checklist, onNext }: Props): ReactElement {
       <SquareButton
         label="Sections"
         icon="format-list-checks"
+        caption="Sections"
         onPress={() => setJumping(true)}
       />
       <SquareButton
         label="Next unanswered"
-        icon="arrow-collapse-down"
+        icon="chevron-double-down"
+        caption="Next"
         onPress={onNext}
       />
       {jumping && (

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import {
   createContext,
   useContext,
@@ -6,57 +7,57 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { usePorts } from '../../hooks/useRuntime';
-import { corner, space, themedStyles, touch } from '../../theme';
+import { corner, space, themedStyles } from '../../theme';
 import { Line } from '../layout/Stacks';
 import { Glyph } from '../typography/Glyph';
 import { Txt } from '../typography/Txt';
 
 const SHOWN_FOR = 3000;
 
-const ToastContext = createContext<(message: string) => void>(() => {});
+const ShowContext = createContext<(message: string) => void>(() => {});
+const MessageContext = createContext('');
 
-/** Returns a function that confirms a save, over whatever screen comes next. */
+/** Returns a function that confirms a save, on whatever screen comes next. */
 export const useToast = (): ((message: string) => void) =>
-  useContext(ToastContext);
+  useContext(ShowContext);
 
 export function ToastHost({ children }: { children: ReactNode }): ReactElement {
-  const styles = useStyles();
   const { clock } = usePorts();
-  const { top } = useSafeAreaInsets();
   const [message, setMessage] = useState('');
   useEffect(
     () => (message ? clock.after(SHOWN_FOR, () => setMessage('')) : undefined),
     [clock, message],
   );
   return (
-    <ToastContext value={setMessage}>
-      {children}
-      {!!message && (
-        <Line
-          role="status"
-          aria-live="polite"
-          style={[styles.toast, { top: top + space.sm }]}
-        >
-          <Glyph name="check-circle" ink="onFill" />
-          <Txt as="strong" ink="onFill">
-            {message}
-          </Txt>
-        </Line>
-      )}
-    </ToastContext>
+    <ShowContext value={setMessage}>
+      <MessageContext value={message}>{children}</MessageContext>
+    </ShowContext>
   );
+}
+
+/** Floats at the foot of its parent, and lets taps through. */
+export function Toast(): ReactElement | null {
+  const styles = useStyles();
+  const message = useContext(MessageContext);
+  return useIsFocused() && message ? (
+    <Line role="status" aria-live="polite" style={styles.toast}>
+      <Glyph name="check-circle" ink="onFill" />
+      <Txt as="strong" ink="onFill">
+        {message}
+      </Txt>
+    </Line>
+  ) : null;
 }
 
 const useStyles = themedStyles(palette => ({
   toast: {
     position: 'absolute',
     pointerEvents: 'none',
-    left: space.md,
-    right: space.md,
-    minHeight: touch.glove,
+    left: space.lg,
+    right: space.lg,
+    bottom: space.md,
     padding: space.md,
     borderRadius: corner.md,
     backgroundColor: palette.tones.good.fill,

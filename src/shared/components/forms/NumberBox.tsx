@@ -29,7 +29,7 @@ export function NumberBox({
       returnKeyType="done"
       keyboardType={signed ? SIGNED_KEYPAD : 'decimal-pad'}
       maxFontSizeMultiplier={1.4}
-      style={large ? styles.large : typeface.title}
+      style={large ? styles.large : typeface[box.value ? 'title' : 'body']}
       trailing={
         !!unit && (
           <Txt as="strong" ink="soft" style={styles.unit}>

@@ -12,6 +12,7 @@ import { useAction } from '../../hooks/useAction';
 import { useStored } from '../../hooks/useRuntime';
 import { space, themedStyles, usePalette } from '../../theme';
 import { ProblemCallout } from '../feedback/Callout';
+import { Toast } from '../feedback/Toast';
 import { PageHeader, type HeaderProps } from './PageHeader';
 import { Pile } from './Stacks';
 
@@ -53,7 +54,11 @@ export function Page({
   const unsaved = useStored(state => state.status.draftUnsaved);
   const trouble = problem ?? (unsaved ? DRAFT_UNSAVED : undefined);
   const hasFoot = Boolean(footer || trouble);
-  const header = <PageHeader {...heading}>{summary ?? tools}</PageHeader>;
+  const header = (
+    <PageHeader {...heading} scrolls={Boolean(summary)}>
+      {summary ?? tools}
+    </PageHeader>
+  );
   const { ground } = heading;
   const scroller = useRef<ScrollView>(null);
   useEffect(() => {
@@ -78,27 +83,30 @@ export function Page({
         }}
       />
       {!summary && header}
-      {list ? (
-        <View style={styles.page}>{children}</View>
-      ) : (
-        <ScrollView
-          ref={scroller}
-          keyboardShouldPersistTaps="handled"
-          refreshControl={
-            onPull && (
-              <RefreshControl
-                refreshing={pull.busy}
-                onRefresh={() => pull.run(onPull)}
-              />
-            )
-          }
-        >
-          {!!summary && header}
-          <Pile gap="lg" style={styles.body}>
-            {children}
-          </Pile>
-        </ScrollView>
-      )}
+      <View style={styles.page}>
+        {list ? (
+          children
+        ) : (
+          <ScrollView
+            ref={scroller}
+            keyboardShouldPersistTaps="handled"
+            refreshControl={
+              onPull && (
+                <RefreshControl
+                  refreshing={pull.busy}
+                  onRefresh={() => pull.run(onPull)}
+                />
+              )
+            }
+          >
+            {!!summary && header}
+            <Pile gap="lg" style={styles.body}>
+              {children}
+            </Pile>
+          </ScrollView>
+        )}
+        <Toast />
+      </View>
       <View style={[hasFoot && styles.foot, { paddingBottom: insets.bottom }]}>
         {hasFoot && (
           <Pile gap="sm" style={styles.footContent}>

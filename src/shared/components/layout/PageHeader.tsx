@@ -21,7 +21,13 @@ export type HeaderProps = {
   first?: boolean;
 };
 
-type Props = HeaderProps & { children?: ReactNode };
+type Props = HeaderProps & {
+  /** A header that scrolls away has room for the whole of a long title. */
+  scrolls: boolean;
+  children?: ReactNode;
+};
+
+const LONG_TITLE = 24;
 
 export function PageHeader({
   title,
@@ -30,6 +36,7 @@ export function PageHeader({
   badge,
   action,
   first,
+  scrolls,
   children,
 }: Props): ReactElement {
   const styles = useStyles();
@@ -50,9 +57,9 @@ export function PageHeader({
         <View style={styles.titles}>
           <Txt
             role="heading"
-            as={ground ? 'title' : 'heading'}
+            as={ground && title.length < LONG_TITLE ? 'title' : 'heading'}
             ink={ground ? 'onFill' : 'text'}
-            numberOfLines={2}
+            numberOfLines={scrolls ? undefined : 2}
             maxFontSizeMultiplier={1.3}
           >
             {title}
@@ -61,7 +68,7 @@ export function PageHeader({
             <Txt
               as="small"
               ink={ground ? 'onFillSoft' : 'soft'}
-              numberOfLines={ground ? 2 : 1}
+              numberOfLines={scrolls ? undefined : 1}
               maxFontSizeMultiplier={1.3}
             >
               {subtitle}
