@@ -45,10 +45,12 @@ function encodeEdit(changes: Fields, stored: DocumentSnapshot): Fields {
   const fields = encode(changes);
   for (const [field, patch] of Object.entries(changes)) {
     if (patch instanceof ListPatch) {
-      fields[field] = (stored.get(field) as Fields[]).map((element, index) =>
-        index === patch.index
-          ? { ...element, ...encode(patch.fields) }
-          : element,
+      fields[field] = Array.from(
+        stored.get(field) as Fields[],
+        (element, index) =>
+          index === patch.index
+            ? { ...element, ...encode(patch.fields) }
+            : element,
       );
     }
   }

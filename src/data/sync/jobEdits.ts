@@ -1,4 +1,9 @@
-import { jobChanges, judgeJobEdit, withJobEdit } from '../../domain/jobs/edits';
+import {
+  jobChanges,
+  judgeJobEdit,
+  markOfJobEdit,
+  withJobEdit,
+} from '../../domain/jobs/edits';
 import { jobSchema, type Job, type JobEdit } from '../../domain/records/job';
 import { JOB_STATUS_WORDS } from '../../domain/wording';
 import {
@@ -48,6 +53,22 @@ function conflictNotice(
   });
 }
 
+/** A download may have changed or removed the job while the reply travelled. */
+function keepJob(
+  state: State,
+  jobId: string,
+  job: Job | undefined,
+  userId: string,
+): Change[] {
+  const held = rowOf(state, tables.jobs, jobId);
+  if (!held || (job && job.updatedAt < held.updatedAt)) return [];
+  return [
+    job?.assignedTo === userId
+      ? put(tables.jobs, jobId, job)
+      : drop(tables.jobs, jobId),
+  ];
+}
+
 /** Resolves with what to save once the edit has left the queue. */
 export async function sendJobEdit(
   office: Office,
@@ -63,27 +84,18 @@ export async function sendJobEdit(
         'The office’s copy of this job cannot be read.',
       );
     }
-    const verdict = found && judgeJobEdit(found, edit, userId);
-    if (!found || verdict === 'done' || verdict === 'conflict') return null;
+    if (!found || judgeJobEdit(found, edit, userId) !== 'apply') return null;
     return {
       ...fieldsOf(found, edit),
       updatedAt: SERVER_TIME,
-      ...(verdict === 'apply' && {
-        lastEdit: { id: edit.id, at: SERVER_TIME },
-      }),
+      lastEdit: { id: markOfJobEdit(found, edit), at: SERVER_TIME },
     };
   });
 
   const verdict = found ? judgeJobEdit(found, edit, userId) : 'conflict';
-  // An unmarked edit leaves the next one nothing to go by but the new time.
-  const job =
-    verdict === 'applyUnmarked'
-      ? jobSchema.safeParse(await office.get('jobs', edit.jobId)).data
-      : found && withJobEdit(found, edit, userId);
+  const job = found && withJobEdit(found, edit, userId);
   return state => [
-    job?.assignedTo === userId
-      ? put(tables.jobs, job.id, job)
-      : drop(tables.jobs, edit.jobId),
+    ...keepJob(state, edit.jobId, job, userId),
     ...(verdict === 'conflict'
       ? [conflictNotice(state, job, edit, userId)]
       : []),

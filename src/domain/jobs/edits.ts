@@ -1,13 +1,11 @@
 import type { Job, JobEdit } from '../records/job';
 
 /**
- * - `apply`: nobody else has touched the job.
- * - `applyUnmarked`: a task is done although the office changed the job.
- *   `lastEdit` is left alone, so the status edit behind still sees the change.
+ * - `apply`: the edit is written.
  * - `done`: the job already shows it.
  * - `conflict`: the office's job stands.
  */
-export type Verdict = 'apply' | 'applyUnmarked' | 'done' | 'conflict';
+export type Verdict = 'apply' | 'done' | 'conflict';
 
 /** An edit's id starts with its phone's, so that a phone knows its own. */
 export const jobEditId = (phoneId: string, uuid: string): string =>
@@ -15,12 +13,28 @@ export const jobEditId = (phoneId: string, uuid: string): string =>
 
 const phoneOf = (editId: string): string | undefined => editId.split('.')[0];
 
-function isUntouched(job: Job, edit: JobEdit): boolean {
-  return (
-    job.updatedAt === edit.base ||
-    (job.lastEdit?.at === job.updatedAt &&
-      phoneOf(job.lastEdit.id) === phoneOf(edit.id))
-  );
+/** The `updatedAt` of someone else's change that the edit was made without. */
+function changeMissedBy(job: Job, edit: JobEdit): number | undefined {
+  const { lastEdit, updatedAt } = job;
+  if (updatedAt === edit.base) return undefined;
+  if (lastEdit?.at !== updatedAt || phoneOf(lastEdit.id) !== phoneOf(edit.id)) {
+    return updatedAt;
+  }
+  const [, noted] = lastEdit.id.split('@');
+  if (noted === undefined) return undefined;
+  const changedAt = Number(noted);
+  const seen = changedAt <= edit.base && edit.base < updatedAt;
+  return seen ? undefined : changedAt;
+}
+
+/**
+ * What an edit leaves as the job's `lastEdit.id`. A task done on top of an
+ * office change notes that change's time, so that each status edit behind it
+ * is still judged by whether it saw the change.
+ */
+export function markOfJobEdit(job: Job, edit: JobEdit): string {
+  const missed = changeMissedBy(job, edit);
+  return missed === undefined ? edit.id : `${edit.id}@${missed}`;
 }
 
 export function judgeJobEdit(job: Job, edit: JobEdit, userId: string): Verdict {
@@ -30,12 +44,12 @@ export function judgeJobEdit(job: Job, edit: JobEdit, userId: string): Verdict {
     const tooSoon =
       edit.status === 'completed' &&
       job.tasks.some(task => task.status !== 'done');
-    return isUntouched(job, edit) && !tooSoon ? 'apply' : 'conflict';
+    const outdated = changeMissedBy(job, edit) !== undefined;
+    return outdated || tooSoon ? 'conflict' : 'apply';
   }
   const task = job.tasks.find(each => each.id === edit.taskId);
   if (!task) return 'conflict';
-  if (task.status === 'done') return 'done';
-  return isUntouched(job, edit) ? 'apply' : 'applyUnmarked';
+  return task.status === 'done' ? 'done' : 'apply';
 }
 
 export function jobChanges(job: Job, edit: JobEdit): Partial<Job> {
@@ -56,13 +70,10 @@ export function jobChanges(job: Job, edit: JobEdit): Partial<Job> {
 
 /** The job as it will be once the server has judged the edit. */
 export function withJobEdit(job: Job, edit: JobEdit, userId: string): Job {
-  const verdict = judgeJobEdit(job, edit, userId);
-  if (verdict === 'done' || verdict === 'conflict') return job;
+  if (judgeJobEdit(job, edit, userId) !== 'apply') return job;
   return {
     ...job,
     ...jobChanges(job, edit),
-    ...(verdict === 'apply' && {
-      lastEdit: { id: edit.id, at: job.updatedAt },
-    }),
+    lastEdit: { id: markOfJobEdit(job, edit), at: job.updatedAt },
   };
 }
