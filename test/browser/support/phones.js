@@ -45,6 +45,34 @@ class Phone {
     }, change);
   }
 
+  /** Rewrites a database's rows (null removes one), and lists their keys. */
+  async editStorage(databaseName, rewrite = (key, value) => value) {
+    const inPage = await this.page.evaluateHandle(`({ rewrite: ${rewrite} })`);
+    return this.page.evaluate(
+      async ([name, { rewrite: change }]) => {
+        const request = indexedDB.open(name);
+        await new Promise(resolve => (request.onsuccess = resolve));
+        const [store] = request.result.objectStoreNames;
+        const transaction = request.result.transaction(store, 'readwrite');
+        const keys = [];
+        transaction.objectStore(store).openCursor().onsuccess = ({
+          target: { result: row },
+        }) => {
+          if (!row) return;
+          const value = change(row.key, row.value);
+          if (value === null) row.delete();
+          else row.update(value);
+          keys.push(row.key);
+          row.continue();
+        };
+        await new Promise(resolve => (transaction.oncomplete = resolve));
+        request.result.close();
+        return keys;
+      },
+      [databaseName, inPage],
+    );
+  }
+
   /** A real JPEG, as a gallery would hand over. */
   async jpeg(width = 3200, height = 2400) {
     const dataUrl = await this.page.evaluate(

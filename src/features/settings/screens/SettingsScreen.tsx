@@ -43,7 +43,7 @@ export function SettingsScreen({
       problem={problem}
     >
       <Panel title="Profile">
-        <Txt as="title">{session?.user.name}</Txt>
+        <Txt as="heading">{session?.user.name}</Txt>
         <Facts
           facts={{
             Company: session?.companyId.toUpperCase(),

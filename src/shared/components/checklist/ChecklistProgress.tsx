@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { shallowEqual } from 'react-redux';
 
+import { useKeyboardHeight } from '../../hooks/useKeyboardHeight';
 import { useLastKnown } from '../../hooks/useLastKnown';
 import { useStored } from '../../hooks/useRuntime';
 import { NavRow } from '../buttons/NavRow';
@@ -13,7 +14,10 @@ import type { Checklist } from './useChecklist';
 
 type Props = { checklist: Checklist; onNext(): void };
 
-export function ChecklistProgress({ checklist, onNext }: Props): ReactElement {
+export function ChecklistProgress({
+  checklist,
+  onNext,
+}: Props): ReactElement | null {
   const { sections } = checklist;
   const [jumping, setJumping] = useState(false);
   const counts =
@@ -27,6 +31,8 @@ export function ChecklistProgress({ checklist, onNext }: Props): ReactElement {
     ) ?? [];
   const done = counts.reduce((sum, count) => sum + count, 0);
   const total = checklist.rows.length - sections.length;
+  // On a small phone, the field being typed in needs this room.
+  if (useKeyboardHeight()) return null;
 
   return (
     <Line>

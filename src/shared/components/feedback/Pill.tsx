@@ -25,7 +25,7 @@ export function IdBadge({ label }: { label: string }): ReactElement {
   const backgroundColor = usePalette().tones.accent.ground;
   return (
     <View style={[styles.pill, styles.badge, { backgroundColor }]}>
-      <Txt as="strong" ink="accent" numberOfLines={1}>
+      <Txt as="strong" ink="accent">
         {label}
       </Txt>
     </View>

@@ -1,12 +1,8 @@
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
-import {
-  Keyboard,
-  Platform,
-  ScrollView,
-  useWindowDimensions,
-} from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { Platform, ScrollView, useWindowDimensions } from 'react-native';
 import Dialog from 'react-native-dialog';
 
+import { useKeyboardHeight } from '../../hooks/useKeyboardHeight';
 import { corner, space, themedStyles } from '../../theme';
 import { BigButton, type BigButtonProps } from '../buttons/BigButton';
 import { Txt } from '../typography/Txt';
@@ -21,20 +17,6 @@ type Props = {
   onCancel(): void;
   children?: ReactNode;
 };
-
-function useKeyboardHeight(): number {
-  const [height, setHeight] = useState(0);
-  useEffect(() => {
-    const listeners = [
-      Keyboard.addListener('keyboardDidShow', event =>
-        setHeight(event.endCoordinates.height),
-      ),
-      Keyboard.addListener('keyboardDidHide', () => setHeight(0)),
-    ];
-    return () => listeners.forEach(listener => listener.remove());
-  }, []);
-  return height;
-}
 
 /** A question in a centred card, open for as long as it is mounted. */
 export function Prompt({
