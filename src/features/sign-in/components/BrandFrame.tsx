@@ -36,10 +36,10 @@ export function BrandFrame({
           <View aria-hidden style={styles.disc}>
             <Svg width={52} height={52} viewBox="0 0 100 100">
               <Path
-                d="M73 30 A30 30 0 1 0 80 50 H52"
+                d="M50 16 L79.5 33 V67 L50 84 L20.5 67 V33 Z M37 51 L46.5 60.5 L64 41"
                 fill="none"
                 stroke={palette.onFill}
-                strokeWidth={11}
+                strokeWidth={8}
                 strokeLinecap="round"
                 strokeLinejoin="round"
               />

@@ -7,10 +7,10 @@
     android:viewportHeight="150">
     <group android:translateX="25" android:translateY="25">
         <path
-            android:pathData="M73,30 A30,30 0 1,0 80,50 H52"
+            android:pathData="M50 16 L79.5 33 V67 L50 84 L20.5 67 V33 Z M37 51 L46.5 60.5 L64 41"
             android:strokeColor="#FFFFFF"
             android:strokeLineCap="round"
             android:strokeLineJoin="round"
-            android:strokeWidth="11" />
+            android:strokeWidth="8" />
     </group>
 </vector>
