@@ -22,7 +22,7 @@ import {
 } from './standIns/device';
 import { photoFiles, resizeImage } from './standIns/photoFiles';
 import { previewPhotoStore } from './standIns/photoStore';
-import { Gradient, MomentPicker } from './standIns/views';
+import { Gradient, MomentPicker, setColorScheme } from './standIns/views';
 import { PORT_OFFSET, switches } from './switches';
 
 const ports: Ports = {
@@ -49,6 +49,7 @@ const ports: Ports = {
   takeScreenshot,
   resizeImage,
   photoFiles,
+  setColorScheme,
   Gradient,
   MomentPicker,
 };

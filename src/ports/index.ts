@@ -41,6 +41,8 @@ export type DevicePorts = {
   takeScreenshot: TakeScreenshot;
   resizeImage: ResizeImage;
   photoFiles: PhotoFiles;
+  /** Makes the platform's own dialogs follow the theme chosen in Settings. */
+  setColorScheme(scheme: 'light' | 'dark' | 'unspecified'): void;
   Gradient: ComponentType<GradientProps>;
   MomentPicker: ComponentType<MomentPickerProps>;
 };

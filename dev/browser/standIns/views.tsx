@@ -8,6 +8,11 @@ import type {
 } from '../../../src/ports/views';
 import { Prompt } from '../../../src/shared/components/feedback/Prompt';
 
+export function setColorScheme(scheme: string): void {
+  document.documentElement.style.colorScheme =
+    scheme === 'unspecified' ? 'light dark' : scheme;
+}
+
 export function Gradient({
   colors,
   style,
@@ -26,7 +31,6 @@ export function MomentPicker({
   title,
   value,
   latest,
-  dark,
   onPick,
   onCancel,
 }: MomentPickerProps): ReactElement {
@@ -49,7 +53,6 @@ export function MomentPicker({
         style={{
           font: '18px system-ui',
           minHeight: 56,
-          colorScheme: dark ? 'dark' : 'light',
         }}
       />
     </Prompt>

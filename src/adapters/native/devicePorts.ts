@@ -1,6 +1,6 @@
 import 'react-native-get-random-values';
 
-import { Platform } from 'react-native';
+import { Appearance, Platform } from 'react-native';
 
 import type { DevicePorts } from '../../ports';
 import { camera } from './camera/camera';
@@ -32,6 +32,7 @@ export const nativeDevicePorts: DevicePorts = {
   takeScreenshot,
   resizeImage,
   photoFiles,
+  setColorScheme: Appearance.setColorScheme,
   Gradient,
   MomentPicker: Platform.OS === 'ios' ? MomentSheet : MomentDialogs,
 };

@@ -19,6 +19,12 @@ export function fleetKeys(typed: string): FleetKeys {
   };
 }
 
+/** Each word after a space, and again in parts: `wa500` is found by `500`. */
+function searchableText(words: readonly string[]): string {
+  const whole = ` ${words.join(' ')}`;
+  return whole + whole.replace(/\d+/g, ' $& ');
+}
+
 export function indexFleet(assets: readonly Asset[]): FleetIndex {
   return assets
     .map(asset => {
@@ -27,7 +33,7 @@ export function indexFleet(assets: readonly Asset[]): FleetIndex {
         asset,
         padded,
         bare,
-        text: `${padded} ${bare} ${wordsOf(asset.name).join('')}`,
+        text: searchableText([padded, bare, ...wordsOf(asset.name)]),
         order: bare.replace(/\d+/g, digits => digits.padStart(12, '0')),
       };
     })
@@ -41,7 +47,7 @@ export function searchFleet(
   recentIds: readonly string[],
 ): Asset[] {
   const { padded, bare } = fleetKeys(typed);
-  const words = wordsOf(typed);
+  const words = wordsOf(typed).map(word => ` ${word}`);
   const exact: Asset[] = [];
   const recent: Asset[] = [];
   const byNumber: Asset[] = [];
