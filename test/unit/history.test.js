@@ -110,7 +110,10 @@ test('a fault reported again is not a repeat fault', () => {
 
 describe('across a change of meter', () => {
   const before = {
-    sheet: [sheet('s', day(2, 2), 14)],
+    sheet: [
+      sheet('s', day(2, 2), 14),
+      sheet('repair', day(2, 5), 0, { answers: [] }),
+    ],
     shift: [shift('a', day(2, 1), 99), shift('b', day(2, 9), 150)],
   };
   const after = entriesOf({

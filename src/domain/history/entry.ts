@@ -49,6 +49,7 @@ export const entrySchema = z.object({
   sheetId: words,
   prestartId: words,
   smu: z.number().optional(),
+  /** On every sheet that follows a checklist, and on no notes-only one. */
   measured: z.array(measuredSchema).optional(),
 });
 
@@ -94,7 +95,7 @@ export function entryOf({ kind, record }: HistoryRecord): Entry {
         jobId: record.jobId,
         taskId: record.taskId,
         smu: record.smu,
-        measured: measuredIn(answers),
+        measured: answers.length ? measuredIn(answers) : undefined,
       };
     }
     case 'defect':

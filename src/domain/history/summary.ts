@@ -11,12 +11,13 @@ export type LastService = {
 };
 
 /**
- * The last service (the newest sheet or, on an asset with none, the newest
- * job), the reading at that time, and the change of meter since, if any.
+ * The last service, the reading at that time, and the change of meter since,
+ * if any. A service is a sheet with a checklist (a repair has only notes) or,
+ * on an asset with none, the newest job.
  */
 export function landmarksIn(entries: readonly Entry[]): Entry[] {
   const service =
-    entries.find(each => each.kind === 'sheet') ??
+    entries.find(each => each.measured) ??
     entries.find(each => each.kind === 'job');
   if (!service) return [];
   const reading = entries.find(
