@@ -94,6 +94,8 @@ export function createRuntime(ports: Ports): Runtime {
     running = true;
     const opened = await disk.inTurn(load);
     if (!readable) return;
+    // Not awaited: it waits behind Firebase's start-up, which a dead link holds.
+    if (!opened) ports.accounts.signOut().catch(() => undefined);
     // Both are tried again at the next start, if the disk refuses them now.
     const chores = Promise.allSettled([opened && keepHouse(opened), erase()]);
     if (opened?.isOpen()) opened.sync.start();
@@ -141,8 +143,6 @@ export function createRuntime(ports: Ports): Runtime {
         drop(tables.session, ONLY),
       ]);
       desk.close();
-      // Firebase's sign-out waits behind its start-up, which a dead link holds.
-      ports.accounts.signOut().catch(() => undefined);
       await start();
     },
 

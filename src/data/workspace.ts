@@ -21,7 +21,11 @@ export type Workspace = Owner &
     getState(): State;
     setStatus(status: Partial<Status>): void;
     isOpen(): boolean;
+    /** Files on their way into a draft, which a sweep must not take for orphans. */
+    arriving: Set<string>;
     remote: Remote;
+    /** Brings the deadline of every call under way forward to now. */
+    hangUp(): void;
     /** Its calls have deadlines, which `patience` multiplies. */
     office(patience?: number): Office;
   };

@@ -3,6 +3,7 @@ import { initializeAuth, type Auth, type Persistence } from 'firebase/auth';
 import { getFirestore, type Firestore } from 'firebase/firestore';
 import {
   getFirestore as getLiteFirestore,
+  setLogLevel,
   type Firestore as LiteFirestore,
 } from 'firebase/firestore/lite';
 import {
@@ -29,6 +30,8 @@ export function firebaseHandles(
   persistence: Persistence,
   name?: string,
 ): FirebaseHandles {
+  // It would copy each failed request, records and all, to the device's log.
+  setLogLevel('silent');
   const app = initializeApp(options, name);
   return {
     auth: initializeAuth(app, { persistence }),

@@ -22,9 +22,6 @@ export const photoFolder = ({ companyId, userId }: Owner): string =>
 
 const fileName = (photoId: string): string => `${photoId}.jpg`;
 
-/** Files on their way into a draft, which a sweep must not take for orphans. */
-const arriving = new Set<string>();
-
 export const localPhotoUri = (
   workspace: Workspace,
   photoId: string,
@@ -58,7 +55,7 @@ export async function addPhoto<Row extends Draft>(
 ): Promise<void> {
   const { resizeImage, photoFiles, newId } = workspace.ports;
   const id = newId();
-  arriving.add(fileName(id));
+  workspace.arriving.add(fileName(id));
   try {
     const {
       uri: resized,
@@ -74,7 +71,7 @@ export async function addPhoto<Row extends Draft>(
     const detail = error instanceof Error ? ` ${error.message}` : '';
     throw new Refusal(`The photo was not added.${detail}`);
   } finally {
-    arriving.delete(fileName(id));
+    workspace.arriving.delete(fileName(id));
   }
 }
 
@@ -109,7 +106,7 @@ export async function sweepPhotos(workspace: Workspace): Promise<void> {
   );
   await Promise.allSettled(
     names
-      .filter(name => !inUse.has(name) && !arriving.has(name))
+      .filter(name => !inUse.has(name) && !workspace.arriving.has(name))
       .map(name => photoFiles.remove(folder, name)),
   );
 }

@@ -5,7 +5,7 @@ import { rowsOf } from '../store/rows';
 import { drop } from '../store/table';
 import { tables } from '../tables';
 import type { Workspace } from '../workspace';
-import { locksFrom } from './locks';
+import { listAndLock } from './locks';
 import { noteUnreadable, putIfNew, sortOut, unlessOvertaken } from './mirror';
 import { MOST_OPEN_DEFECTS, queries } from './queries';
 
@@ -16,8 +16,7 @@ async function mirrorOpenDefects(
   covers: (defect: Defect) => boolean,
 ): Promise<string[]> {
   const asked = workspace.getState();
-  const docs = await workspace.office().list(query);
-  await workspace.save(state => locksFrom(state, docs));
+  const docs = await listAndLock(workspace, query);
 
   const listed = new Set(docs.map(doc => doc.id));
   const cutOff =
@@ -53,11 +52,13 @@ async function mirrorOpenDefects(
 
 /** The company's newest open defects, read again only when they have moved. */
 export async function downloadOpenDefects(workspace: Workspace): Promise<void> {
-  const [count, [last]] = await Promise.all([
+  const [count, [last], [newest]] = await Promise.all([
     workspace.office().count(queries.openDefects()),
     workspace.office().list(queries.lastSyncedDefect()),
+    // The office's own defects have no `syncedAt`.
+    workspace.office().list({ ...queries.openDefects(), limit: 1 }),
   ]);
-  const defectsSeen = `${count} ${last?.id}`;
+  const defectsSeen = `${count} ${last?.id} ${newest?.id}`;
   if (selectSyncMarks(workspace.getState()).defectsSeen === defectsSeen) return;
 
   const unreadable = await mirrorOpenDefects(

@@ -5,6 +5,7 @@ import { assetsToFetchAhead } from '../selectors/jobs';
 import { selectRoles } from '../selectors/session';
 import { markSync, selectSyncMarks } from '../selectors/sync';
 import { createBackoff } from '../sync/backoff';
+import { patienceAfter } from '../sync/deadlines';
 import { explain, kindOf } from '../sync/failures';
 import type { Link } from '../sync/link';
 import { singleFlight } from '../sync/singleFlight';
@@ -30,18 +31,21 @@ export function createDownloads(
   library: Library,
 ): Downloads {
   const { clock } = workspace.ports;
-  const backoff = createBackoff(clock, () => void refresh());
+  const backoff = createBackoff(workspace, () => void refresh());
   const watches = new Map<Feed, Unsubscribe>();
   let cancelNext: Unsubscribe | undefined;
 
-  async function attempt(task: () => Promise<unknown>): Promise<boolean> {
+  async function attempt(
+    name: 'feeds' | 'assets',
+    task: () => Promise<unknown>,
+  ): Promise<boolean> {
     if (!link.isUp()) return false;
     try {
       await task();
       return true;
     } catch (error) {
       if (!workspace.isOpen()) return false;
-      backoff.fail('downloads');
+      backoff.fail(name);
       showProgress({ problem: explain(error) });
       await link.check({ freshToken: kindOf(error) !== 'unreachable' });
       return false;
@@ -60,7 +64,7 @@ export function createDownloads(
   }
 
   const refreshAsset = (assetId: string): Promise<boolean> =>
-    attempt(() =>
+    attempt('assets', () =>
       Promise.all([
         downloadDefectsOf(workspace, assetId),
         downloadShiftsOf(workspace, assetId),
@@ -75,21 +79,23 @@ export function createDownloads(
     )) {
       const got =
         (await refreshAsset(assetId)) &&
-        (await attempt(() => library.refresh(assetId)));
+        (await attempt('assets', () => library.refresh(assetId)));
       whole &&= got;
     }
-    if (whole && !backoff.isResting('downloads')) backoff.forgiveAll();
+    if (whole) backoff.forgive('assets');
   });
 
-  const runs = new Map(
-    FEEDS.map(feed => [
-      feed,
-      singleFlight(async () => {
-        await feed.download(workspace);
-        showProgress(feed);
-      }),
-    ]),
-  );
+  function runnerOf(feed: Feed): () => Promise<void> {
+    let attempts = 0;
+    return singleFlight(async () => {
+      const office = workspace.office(patienceAfter(attempts++));
+      await feed.download({ ...workspace, office: () => office });
+      attempts = 0;
+      showProgress(feed);
+    });
+  }
+
+  const runs = new Map(FEEDS.map(feed => [feed, runnerOf(feed)]));
 
   function watchFeeds(wanted: readonly Feed[]): void {
     for (const feed of FEEDS) {
@@ -118,12 +124,15 @@ export function createDownloads(
       showProgress({});
       cancelNext?.();
       cancelNext = clock.after(REFRESH_EVERY, async () => {
-        if (await link.check()) await refresh();
+        await link.check();
+        await refresh();
       });
     }
-    const got = await attempt(async () => {
-      const due = mine.filter(feed => !names || names.includes(feed.name));
-      await Promise.all(due.map(feed => runs.get(feed)?.()));
+    const due = mine
+      .filter(feed => !names || names.includes(feed.name))
+      .map(feed => runs.get(feed)?.());
+    await attempt('feeds', async () => {
+      await Promise.all(due);
       if (names || !mine.length) return;
       const now = clock.now();
       await workspace.save(state => [
@@ -133,8 +142,11 @@ export function createDownloads(
           refreshedAt: now,
         }),
       ]);
+      backoff.forgive('feeds');
     });
-    if (got && (!names || names.includes('jobs'))) void fetchAhead();
+    if (!names || names.includes('jobs')) {
+      void Promise.allSettled(due).then(fetchAhead);
+    }
   }
 
   return {

@@ -1,5 +1,5 @@
 import { newestFirst, type Place } from '../../domain/history/order';
-import type { OfficeDoc } from '../../ports/office';
+import type { Office, OfficeDoc, OfficeQuery } from '../../ports/office';
 import { rowOf, rowsOf, tableOf } from '../store/rows';
 import { drop } from '../store/table';
 import { tables } from '../tables';
@@ -7,20 +7,35 @@ import type { Workspace } from '../workspace';
 import { mirror, noteUnreadable, putIfNew, sortOut } from './mirror';
 import { ASSETS_A_PAGE, queries } from './queries';
 
-async function reloadAssets(workspace: Workspace): Promise<void> {
-  const docs: OfficeDoc[] = [];
-  let page: OfficeDoc[];
-  do {
-    const last = docs.at(-1);
-    page = await workspace.office().list({
-      ...queries.assets(),
-      after: last && { id: last.id },
-      limit: ASSETS_A_PAGE,
-    });
-    docs.push(...page);
-  } while (page.length === ASSETS_A_PAGE);
+async function listAll(
+  office: Office,
+  query: OfficeQuery,
+  after?: OfficeQuery['after'],
+): Promise<OfficeDoc[]> {
+  const page = await office.list({ ...query, after, limit: ASSETS_A_PAGE });
+  const last = page[ASSETS_A_PAGE - 1];
+  if (!last) return page;
+  const place = { value: Number(last.updatedAt), id: last.id };
+  return [...page, ...(await listAll(office, query, place))];
+}
 
-  const { rows, unreadable } = sortOut(tables.assets, docs);
+async function reloadAssets(workspace: Workspace): Promise<void> {
+  const office = workspace.office();
+  const [newest] = await office.list(
+    queries.lastChangedAsset(workspace.ports.clock.now()),
+  );
+  const paged = await listAll(office, queries.assets());
+  // A change to a page already read would end up behind the next cursor.
+  const changed =
+    newest && paged.length >= ASSETS_A_PAGE
+      ? await listAll(
+          office,
+          queries.assetsChangedSince(Number(newest.updatedAt)),
+        )
+      : [];
+  const docs = new Map([...paged, ...changed].map(doc => [doc.id, doc]));
+
+  const { rows, unreadable } = sortOut(tables.assets, [...docs.values()]);
   // Storage splits a very large write. Oldest first, one that is cut short
   // leaves the cursor behind all that is missing.
   rows.sort((a, b) => a.updatedAt - b.updatedAt);

@@ -1,26 +1,37 @@
 import { lockSchema } from '../../domain/assets/lock';
-import type { OfficeDoc } from '../../ports/office';
+import type { OfficeDoc, OfficeQuery } from '../../ports/office';
 import { rowsOf } from '../store/rows';
-import type { State } from '../store/state';
-import { drop, type Change } from '../store/table';
+import { drop } from '../store/table';
 import { lockKey, tables } from '../tables';
 import type { Workspace } from '../workspace';
-import { putIfNew } from './mirror';
+import { putIfNew, unlessOvertaken } from './mirror';
 import { queries } from './queries';
 
-/** Locks for those of the office's defects that are critical and not closed. */
-export const locksFrom = (
-  state: State,
-  defects: readonly OfficeDoc[],
-): Change[] =>
-  defects
+/**
+ * Locks for those of the listed defects that are critical and not closed. An
+ * answer that was slow to come does not bring back a lock lifted meanwhile.
+ */
+export async function listAndLock(
+  workspace: Workspace,
+  query: OfficeQuery,
+): Promise<OfficeDoc[]> {
+  const asked = workspace.getState();
+  const docs = await workspace.office().list(query);
+  const locks = docs
     .filter(doc => doc.severity === 'critical' && doc.status !== 'closed')
-    .flatMap(doc => lockSchema.safeParse({ ...doc, synced: true }).data ?? [])
-    .flatMap(lock => putIfNew(state, tables.locks, lockKey(lock), lock));
+    .flatMap(doc => lockSchema.safeParse({ ...doc, synced: true }).data ?? []);
+  await workspace.save(state =>
+    unlessOvertaken(
+      asked,
+      state,
+      locks.flatMap(lock => putIfNew(state, tables.locks, lockKey(lock), lock)),
+    ),
+  );
+  return docs;
+}
 
 export async function downloadLocks(workspace: Workspace): Promise<void> {
-  const docs = await workspace.office().list(queries.locks());
-  await workspace.save(state => locksFrom(state, docs));
+  const docs = await listAndLock(workspace, queries.locks());
 
   // Being absent from a list lifts nothing. The defect itself is asked.
   const listed = new Set(docs.map(doc => doc.id));

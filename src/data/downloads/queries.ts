@@ -13,6 +13,17 @@ export const queries = {
     collection: 'assets',
     orderBy: ['updatedAt', 'asc'],
   }),
+  assetsChangedSince: (since: number): OfficeQuery => ({
+    collection: 'assets',
+    where: [['updatedAt', '>', since]],
+    orderBy: ['updatedAt', 'asc'],
+  }),
+  lastChangedAsset: (now: number): OfficeQuery => ({
+    collection: 'assets',
+    where: [['updatedAt', '<=', now]],
+    orderBy: ['updatedAt', 'desc'],
+    limit: 1,
+  }),
   templates: (): OfficeQuery => ({ collection: 'templates' }),
   // `!=`, so that a defect with a status nobody knows still locks.
   locks: (): OfficeQuery => ({

@@ -21,14 +21,15 @@ export async function downloadJobs(workspace: Workspace): Promise<void> {
     ...unfinished,
     ...completed,
   ]);
-  await workspace.save(state => [
-    ...unlessOvertaken(
-      asked,
-      state,
-      mirror(state, tables.jobs, rows, row => row.id),
-    ),
-    ...noteUnreadable(state, 'jobs', unreadable),
-  ]);
+  let overtaken = false;
+  await workspace.save(state => {
+    const changes = mirror(state, tables.jobs, rows, row => row.id);
+    const safe = unlessOvertaken(asked, state, changes);
+    overtaken = safe.length < changes.length;
+    return [...safe, ...noteUnreadable(state, 'jobs', unreadable)];
+  });
+  // What was left out may have held an office change too.
+  if (overtaken) await downloadJobs(workspace);
 }
 
 export async function downloadTimeEntries(workspace: Workspace): Promise<void> {

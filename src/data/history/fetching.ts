@@ -115,9 +115,10 @@ async function withClosures(office: Office, strand: Strand): Promise<Strand> {
 }
 
 /**
- * Reads again from the top until the stored stretch holds as many records as
- * the server counts in it. That finds an old-dated record that synced late,
- * and costs one short page when there is none.
+ * Reads again from the top until it meets a record in its stored place, and
+ * the stored stretch holds as many as the server counts in it. That finds an
+ * old-dated record that synced late, and costs one short page when there is
+ * none.
  */
 export async function refreshStrand(
   office: Office,
@@ -128,6 +129,8 @@ export async function refreshStrand(
     [...strand.entries, ...strand.unreadable].filter(place =>
       isWithin(place, frontier),
     ).length;
+  const wasStored = (place: Place): boolean =>
+    stored.entries.some(({ id, at }) => id === place.id && at === place.at);
 
   let limit = FIRST_LOOK;
   const [expected, first] = await Promise.all([
@@ -135,7 +138,11 @@ export async function refreshStrand(
     readPage(office, stored, null, limit),
   ]);
   let { next, end } = first;
-  while (end && isWithin(end, frontier) && held(next) !== expected) {
+  while (
+    end &&
+    isWithin(end, frontier) &&
+    !(wasStored(end) && held(next) === expected)
+  ) {
     limit = Math.min(LARGEST_LOOK, limit * 4);
     ({ next, end } = await readPage(office, next, end, limit));
   }

@@ -91,6 +91,9 @@ export function createLibrary(workspace: Workspace, shelf: Shelf): Library {
       .slice(HISTORY_BUDGET);
     for (const [assetId] of spare) {
       await inTurn(assetId, async () => {
+        if (selectJobAssetIds(workspace.getState()).includes(assetId)) return;
+        // First, so that a kill cannot leave "Ready offline" with no history.
+        await mark(assetId, () => ({ refreshedAt: undefined }));
         await shelf.remove(assetId);
         await workspace.save(() => [drop(tables.histories, assetId)]);
       });

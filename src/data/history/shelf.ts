@@ -145,10 +145,11 @@ export function createShelf(
         const rows = new Map<string, unknown>([
           [`${prefix(assetId)}head`, head],
         ]);
+        const details = new Map<string, HistoryRecord>();
 
         for (const each of records) {
           const key = entryKey({ kind: each.kind, id: each.record.id });
-          if (kept.has(key)) rows.set(prefix(assetId) + key, each);
+          if (kept.has(key)) details.set(prefix(assetId) + key, each);
         }
         for (const key of before.flat().map(entryKey)) {
           if (!kept.has(key)) rows.set(prefix(assetId) + key, null);
@@ -160,16 +161,19 @@ export function createShelf(
             page?.every((entry, index) => entry === was?.[index]);
           if (!same) rows.set(pageKey(assetId, at), page ?? null);
         }
-        if (!isOpen()) return;
-        await database.write(rows);
+        // Apart, because storage would split one write of this size, and a
+        // head stored without its pages would hide a gap.
+        for (const part of [details, rows]) {
+          if (!isOpen()) return;
+          if (part.size) await database.write(part);
+        }
         last = { assetId, head, pages };
       }),
 
     remove: assetId =>
       inTurn(async () => {
         last = undefined;
-        const keys = await database.keysUnder(prefix(assetId));
-        await database.write(keys.map(key => [key, null]));
+        await database.removeUnder(prefix(assetId));
       }),
   };
 }

@@ -23,14 +23,16 @@ export function createDesk(
 ): Desk {
   let open = true;
   const isOpen = (): boolean => open;
-  const remote = createRemote(ports.clock, isOpen);
+  const { remote, hangUp } = createRemote(ports.clock, isOpen);
   const office = ports.officeOf(owner.companyId);
   const workspace: Workspace = {
     ...owner,
     ...createWriter(disk, store, owner, isOpen),
     ports,
     isOpen,
+    arriving: new Set(),
     remote,
+    hangUp,
     office: (patience = 1) => officeWithDeadlines(office, remote, patience),
     getState: store.getState,
     setStatus(status) {
@@ -49,6 +51,7 @@ export function createDesk(
     close() {
       open = false;
       sync.stop();
+      hangUp();
     },
   };
 }

@@ -54,7 +54,10 @@ function expiredCopies(state: State, now: number): Change[] {
     ...evict(
       tables.defects,
       row =>
-        row.status === 'closed' && isOld(row.createdAt) && !onJob(row.jobId),
+        row.status === 'closed' &&
+        isOld(row.createdAt) &&
+        !onJob(row.jobId) &&
+        !unsent.has(row.prestartId ?? ''),
     ),
     ...evict(tables.sheets, row => isOld(row.completedAt) && !onJob(row.jobId)),
     ...evict(

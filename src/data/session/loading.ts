@@ -61,10 +61,14 @@ export async function loadEarly(
       each.kind === 'issue' ? [] : each.draft,
     ),
   ].map(({ assetId }) => tablePrefix(tables.assets, owner) + assetId);
-  show(
-    store,
-    await readTables(disk.fleet, [...new Set(shown)], [tables.assets], owner),
+  const assets = await readTables(
+    disk.fleet,
+    [...new Set(shown)],
+    [tables.assets],
+    owner,
   );
+  // Damaged ones are counted when the whole fleet is read.
+  show(store, { ...assets, damaged: 0 });
 
   const queued = OUTBOX_TABLES.map(table => tablePrefix(table, owner));
   const unsentAtStart = keys.filter(key =>

@@ -19,7 +19,7 @@ export async function admit(
   const { data, error } = credentialsSchema.safeParse(typed);
   if (error) throw new Refusal(error.issues[0]?.message);
   const { company: companyId, email, password } = data;
-  const remote = createRemote(ports.clock, () => true);
+  const { remote } = createRemote(ports.clock, () => true);
 
   const account = await remote(DEADLINES.write, () =>
     ports.accounts.signIn(email, password),

@@ -20,10 +20,7 @@ export async function eraseLeavers(
 ): Promise<void> {
   for (const [key, owner] of tableOf(state, tables.leavers)) {
     for (const database of [disk.work, disk.history]) {
-      await disk.inTurn(async () => {
-        const keys = await database.keysUnder(userPrefix(owner));
-        await database.write(keys.map(each => [each, null]));
-      });
+      await database.removeUnder(userPrefix(owner));
     }
     const folder = photoFolder(owner);
     for (const name of await ports.photoFiles.list(folder)) {

@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import { z } from 'zod';
 
 import { utf8Length } from '../../domain/input/text';
@@ -24,16 +25,18 @@ export class NewerFormatError extends Error {}
 
 export class StorageError extends Error {}
 
+type Rows = Iterable<readonly [key: string, row: unknown]>;
+
 export type Database = {
   keys(): Promise<string[]>;
-  /** With the unreadable rows that were set aside from there. */
-  keysUnder(prefix: string): Promise<string[]>;
   /** Missing rows are left out. */
   read<Row>(
     wanted: readonly (readonly [key: string, schema: z.ZodType<Row>])[],
   ): Promise<Map<string, Row | typeof DAMAGED>>;
-  /** All or nothing; null removes. One call at a time. */
-  write(rows: Iterable<readonly [key: string, row: unknown]>): Promise<void>;
+  /** All or nothing; null removes. */
+  write(rows: Rows): Promise<void>;
+  /** After every write so far. Takes the rows set aside from there too. */
+  removeUnder(prefix: string): Promise<void>;
 };
 
 function encode(row: unknown): string {
@@ -65,6 +68,7 @@ const asStorageError = (cause: unknown): never => {
 };
 
 export function openDatabase(storage: KeyValueStorage): Database {
+  const inTurn = pLimit(1);
   const damaged = new Map<string, string>();
   let knownRemovals: Set<string> | undefined;
 
@@ -85,13 +89,52 @@ export function openDatabase(storage: KeyValueStorage): Database {
     return all.filter(key => !gone.has(key));
   }
 
+  async function write(rows: Rows): Promise<void> {
+    const earlier = await unfinishedRemovals();
+    const removals = new Set(earlier);
+    const sets: Record<string, string> = {};
+    const setAside: string[] = [];
+    for (const [key, row] of new Map(rows)) {
+      const unreadable = damaged.get(key);
+      if (row === null) {
+        removals.add(key);
+        continue;
+      }
+      removals.delete(key);
+      sets[key] = encode(row);
+      if (unreadable !== undefined) {
+        sets[ASIDE + key] = unreadable;
+        setAside.push(key);
+      }
+    }
+    const remove = async (): Promise<void> => {
+      await storage.removeMany([...removals, REMOVALS_KEY]);
+      removals.forEach(key => damaged.delete(key));
+      knownRemovals = new Set();
+    };
+    if (!Object.keys(sets).length) return remove().catch(asStorageError);
+
+    const listed = removals.size > 0 || earlier.size > 0;
+    if (listed) sets[REMOVALS_KEY] = encode([...removals]);
+    await storage.setMany(sets).catch(asStorageError);
+    setAside.forEach(key => damaged.delete(key));
+    knownRemovals = removals;
+    // The write already stands; the next one finishes a failed removal.
+    if (listed) await remove().catch(() => undefined);
+  }
+
   return {
     keys,
 
-    keysUnder: async prefix =>
-      (await keys()).filter(
-        key => key.startsWith(prefix) || key.startsWith(ASIDE + prefix),
-      ),
+    write: rows => inTurn(write, rows),
+
+    removeUnder: prefix =>
+      inTurn(async () => {
+        const under = (await keys()).filter(
+          key => key.startsWith(prefix) || key.startsWith(ASIDE + prefix),
+        );
+        await write(under.map(key => [key, null]));
+      }),
 
     async read(wanted) {
       const gone = await unfinishedRemovals();
@@ -107,40 +150,6 @@ export function openDatabase(storage: KeyValueStorage): Database {
         rows.set(key, row);
       }
       return rows;
-    },
-
-    async write(rows) {
-      const earlier = await unfinishedRemovals();
-      const removals = new Set(earlier);
-      const sets: Record<string, string> = {};
-      const setAside: string[] = [];
-      for (const [key, row] of new Map(rows)) {
-        const unreadable = damaged.get(key);
-        if (row === null) {
-          removals.add(key);
-          continue;
-        }
-        removals.delete(key);
-        sets[key] = encode(row);
-        if (unreadable !== undefined) {
-          sets[ASIDE + key] = unreadable;
-          setAside.push(key);
-        }
-      }
-      const remove = async (): Promise<void> => {
-        await storage.removeMany([...removals, REMOVALS_KEY]);
-        removals.forEach(key => damaged.delete(key));
-        knownRemovals = new Set();
-      };
-      if (!Object.keys(sets).length) return remove().catch(asStorageError);
-
-      const listed = removals.size > 0 || earlier.size > 0;
-      if (listed) sets[REMOVALS_KEY] = encode([...removals]);
-      await storage.setMany(sets).catch(asStorageError);
-      setAside.forEach(key => damaged.delete(key));
-      knownRemovals = removals;
-      // The write already stands; the next one finishes a failed removal.
-      if (listed) await remove().catch(() => undefined);
     },
   };
 }

@@ -16,7 +16,7 @@ export type Writer = {
   save(plan: (state: State) => readonly Change[]): Promise<void>;
   /**
    * For drafts: shows a change at once and saves it behind. A failed write
-   * sets `draftUnsaved`, and the next change tries it again.
+   * sets `draftUnsaved`, and the next change or save tries it again.
    */
   amend<Row>(
     table: Table<Row>,
@@ -47,21 +47,19 @@ export function createWriter(
 
   async function saveAmended(): Promise<void> {
     if (!unsaved.size || !isOpen()) return;
-    const due = [...unsaved];
-    unsaved.clear();
-    try {
-      await write(
-        due.map(([, { table, id }]) => ({
-          table,
-          id,
-          row: rowOf(store.getState(), table, id) ?? null,
-        })),
-      );
-      store.dispatch(statusChanged({ draftUnsaved: false }));
-    } catch {
-      due.forEach(([key, place]) => unsaved.set(key, place));
-      store.dispatch(statusChanged({ draftUnsaved: true }));
+    let draftUnsaved = false;
+    // One by one, so that a draft too large to store holds back no other.
+    for (const [key, { table, id }] of [...unsaved]) {
+      unsaved.delete(key);
+      try {
+        const row = rowOf(store.getState(), table, id) ?? null;
+        await write([{ table, id, row }]);
+      } catch {
+        unsaved.set(key, { table, id });
+        draftUnsaved = true;
+      }
     }
+    store.dispatch(statusChanged({ draftUnsaved }));
   }
 
   return {
@@ -72,6 +70,7 @@ export function createWriter(
         if (!changes.length) return;
         await write(changes);
         store.dispatch(rowsChanged(changes));
+        if (unsaved.size) void disk.inTurn(saveAmended);
       }),
 
     async amend(table, id, update) {

@@ -1,19 +1,23 @@
 import { MINUTE } from '../../domain/time';
-import type { Clock, Unsubscribe } from '../../ports/device';
+import type { Unsubscribe } from '../../ports/device';
+import type { Workspace } from '../workspace';
 
 const DELAYS = [5_000, 30_000, 2 * MINUTE];
 const LONGEST_DELAY = 10 * MINUTE;
 
 /** Counts each name's failures in a row, and rests it for longer each time. */
 export type Backoff = {
-  fail(name: string): void;
+  /** A name that first failed as `partOf` another carries on from its count. */
+  fail(name: string, partOf?: string): void;
   isResting(name: string): boolean;
-  hasFailed(name: string): boolean;
   forgive(name: string): void;
   forgiveAll(): void;
 };
 
-export function createBackoff(clock: Clock, onRested: () => void): Backoff {
+export function createBackoff(
+  workspace: Workspace,
+  onRested: () => void,
+): Backoff {
   const failures = new Map<string, number>();
   const timers = new Map<string, Unsubscribe>();
 
@@ -24,20 +28,19 @@ export function createBackoff(clock: Clock, onRested: () => void): Backoff {
   }
 
   return {
-    fail(name) {
-      if (timers.has(name)) return;
-      const before = failures.get(name) ?? 0;
+    fail(name, partOf = name) {
+      if (timers.has(name) || !workspace.isOpen()) return;
+      const before = failures.get(name) ?? failures.get(partOf) ?? 0;
       failures.set(name, before + 1);
       timers.set(
         name,
-        clock.after(DELAYS[before] ?? LONGEST_DELAY, () => {
+        workspace.ports.clock.after(DELAYS[before] ?? LONGEST_DELAY, () => {
           timers.delete(name);
           onRested();
         }),
       );
     },
     isResting: name => timers.has(name),
-    hasFailed: name => failures.has(name),
     forgive,
     forgiveAll: () => [...failures.keys()].forEach(forgive),
   };

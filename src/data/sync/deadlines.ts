@@ -1,7 +1,7 @@
 import type { Clock } from '../../ports/device';
 import type { Office } from '../../ports/office';
 import { RemoteError } from '../../ports/remoteError';
-import type { Remote } from '../workspace';
+import type { Remote, Workspace } from '../workspace';
 
 export const DEADLINES = {
   small: 15_000,
@@ -17,19 +17,31 @@ export const patienceAfter = (attempts: number): number =>
 const noAnswer = (): RemoteError =>
   new RemoteError('unreachable', 'The office did not answer in time.');
 
-export function createRemote(clock: Clock, isOpen: () => boolean): Remote {
-  return (deadlineMs, call) =>
-    new Promise((resolve, reject) => {
-      if (!isOpen()) return reject(noAnswer());
-      let expired = false;
-      const cancel = clock.after(deadlineMs, () => {
-        expired = true;
-        reject(noAnswer());
-      });
-      call(() => expired || !isOpen())
-        .then(resolve, reject)
-        .finally(cancel);
-    });
+export function createRemote(
+  clock: Clock,
+  isOpen: () => boolean,
+): Pick<Workspace, 'remote' | 'hangUp'> {
+  const underWay = new Set<() => void>();
+  return {
+    remote: (deadlineMs, call) =>
+      new Promise((resolve, reject) => {
+        if (!isOpen()) return reject(noAnswer());
+        const abandon = (): void => {
+          underWay.delete(abandon);
+          cancel();
+          reject(noAnswer());
+        };
+        const cancel = clock.after(deadlineMs, abandon);
+        underWay.add(abandon);
+        call(() => !underWay.has(abandon))
+          .then(resolve, reject)
+          .finally(() => {
+            underWay.delete(abandon);
+            cancel();
+          });
+      }),
+    hangUp: () => underWay.forEach(abandon => abandon()),
+  };
 }
 
 export const officeWithDeadlines = (

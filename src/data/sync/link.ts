@@ -17,7 +17,8 @@ export type Link = {
   check(options?: { freshToken: boolean }): Promise<boolean>;
   /** The phone says that it has no connection. */
   lost(): void;
-  stop(): void;
+  /** Starts the back-off again from its shortest wait. */
+  forgive(): void;
 };
 
 async function probe(
@@ -53,17 +54,22 @@ async function probe(
   }
   const renewed = { ...session, user, claimedRoles };
   if (JSON.stringify(renewed) !== JSON.stringify(session)) {
-    await workspace.save(() => [put(tables.session, ONLY, renewed)]);
+    // Queued behind a sign-out, this must not sign the user back in.
+    await workspace.save(state =>
+      selectSession(state) ? [put(tables.session, ONLY, renewed)] : [],
+    );
   }
   return user.active ? 'up' : 'inactive';
 }
 
 export function createLink(workspace: Workspace, onUp: () => void): Link {
-  const backoff = createBackoff(workspace.ports.clock, () => void check());
+  const backoff = createBackoff(workspace, () => void check());
   const isUp = (): boolean =>
     workspace.isOpen() && workspace.getState().status.link === 'up';
   let started = 0;
   let heard = 0;
+  // Once doubted, the old token cannot bring the link back up.
+  let tokenInDoubt = false;
 
   function report(link: LinkState, turn: number): void {
     // A check that hung on a dead link does not overrule a later one.
@@ -80,9 +86,11 @@ export function createLink(workspace: Workspace, onUp: () => void): Link {
     { freshToken } = { freshToken: false },
   ): Promise<boolean> {
     const turn = ++started;
-    const link = await probe(workspace, freshToken).catch(error =>
+    const fresh = (tokenInDoubt ||= freshToken);
+    const link = await probe(workspace, fresh).catch(error =>
       kindOf(error) === 'signedOut' ? 'signIn' : 'down',
     );
+    if (fresh && link !== 'down') tokenInDoubt = false;
     report(link as LinkState, turn);
     return link === 'up' && isUp();
   }
@@ -91,6 +99,6 @@ export function createLink(workspace: Workspace, onUp: () => void): Link {
     isUp,
     check,
     lost: () => report('down', ++started),
-    stop: backoff.forgiveAll,
+    forgive: backoff.forgiveAll,
   };
 }

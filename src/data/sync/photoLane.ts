@@ -31,6 +31,9 @@ export function createPhotoLane(
   onSettled: () => void,
 ): PhotoLane {
   const active = new Set<string>();
+  // Photos that failed on a working link: all of them, and those since the
+  // last success. Both outlast "Sync now", which must not hold the queue again.
+  const troubled = new Set<string>();
   const stumbled = new Set<string>();
   let width = MOST_AT_ONCE;
 
@@ -81,8 +84,10 @@ export function createPhotoLane(
     if (kindOf(error) === 'rejected') return markFailed(workspace, id, error);
     // On a weak link, photos sent side by side would all run out of time.
     width = 1;
-    if (stumbled.add(id).size >= STUMBLES) backoff.fail(LANE);
-    await link.check();
+    if (await link.check()) {
+      troubled.add(id);
+      if (stumbled.add(id).size >= STUMBLES) backoff.fail(LANE);
+    }
     await update(id, item => ({
       ...item,
       attempts: item.attempts + 1,
@@ -121,6 +126,6 @@ export function createPhotoLane(
 
   return {
     pump,
-    isDelayed: id => backoff.hasFailed(id) || backoff.hasFailed(LANE),
+    isDelayed: id => troubled.has(id) || stumbled.size >= STUMBLES,
   };
 }

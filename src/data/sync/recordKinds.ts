@@ -43,7 +43,11 @@ const HANDLING: { [K in RecordKind]: Handling<RecordOf<K>> } = {
   defect: {
     documents: defect => [['defects', defect]],
     keep(sent, state, theirs) {
-      const defect = defectSchema.safeParse(theirs).data ?? sent;
+      // A copy downloaded while the reply travelled is newer than ours.
+      const defect =
+        defectSchema.safeParse(theirs).data ??
+        rowOf(state, tables.defects, sent.id) ??
+        sent;
       const key = lockKey(sent);
       const lock = rowOf(state, tables.locks, key);
       const kept = put(tables.defects, defect.id, defect);

@@ -35,7 +35,7 @@ export function createRecordLane(
 ): () => Promise<void> {
   let batchSize = FIRST_BATCH;
   let stumbles = 0;
-  let deniedOnce: string | undefined;
+  let denied: { id: string; attempts: number } | undefined;
 
   async function takeStep(): Promise<Item[]> {
     let step: Item[] = [];
@@ -101,8 +101,9 @@ export function createRecordLane(
         return settle([item], state => keepSent(item, state, theirs));
       }
     }
-    const again = deniedOnce === id;
-    deniedOnce = again ? undefined : id;
+    // Only the attempt straight after a new token rules a stale one out.
+    const again = denied?.id === id && denied.attempts + 1 === item.attempts;
+    denied = again ? undefined : { id, attempts: item.attempts };
     if (again) await markFailed(workspace, id, error);
   }
 
@@ -117,13 +118,14 @@ export function createRecordLane(
 
     if (kind === 'unreachable' || kind === 'signedOut') {
       stumbles += 1;
-      backoff.fail(alone ? first.record.id : LANE);
+      backoff.fail(alone ? first.record.id : LANE, LANE);
       if (stumbles % STUMBLES === 0 && !first.attempts) backoff.fail(LANE);
       await link.check({ freshToken: kind === 'signedOut' });
-    } else if (alone) {
-      await (kind === 'denied'
-        ? lookIntoDenial(first, error)
-        : markFailed(workspace, first.record.id, error));
+    } else if (alone && kind === 'denied') {
+      await lookIntoDenial(first, error);
+    } else if (alone && (await link.check())) {
+      // Checked first, since a captive portal rejects everything.
+      await markFailed(workspace, first.record.id, error);
     }
   }
 

@@ -8,6 +8,7 @@ import { saySmu } from '../../domain/wording';
 import { SERVER_TIME, type Office } from '../../ports/office';
 import { RemoteError } from '../../ports/remoteError';
 import { selectFleetNo } from '../selectors/assets';
+import { rowOf } from '../store/rows';
 import type { State } from '../store/state';
 import { put, type Change } from '../store/table';
 import { tables, type Notice } from '../tables';
@@ -58,7 +59,10 @@ export async function sendShiftEdit(
     shift.lastEdit?.id === edit.id ||
     (edit.type === 'correct' && shift.startSmu === edit.startSmu);
   return state => [
-    put(tables.shifts, shift.id, shift),
+    // A download may have brought its end while the reply travelled.
+    ...(rowOf(state, tables.shifts, shift.id)?.status === 'closed'
+      ? []
+      : [put(tables.shifts, shift.id, shift)]),
     ...(stands
       ? []
       : [put(tables.notices, edit.id, noticeOf(state, shift, edit))]),

@@ -15,6 +15,8 @@ import { createPhotoLane } from './photoLane';
 import { createRecordLane } from './recordLane';
 import { singleFlight } from './singleFlight';
 
+const CRASHES = 'crash reports';
+
 export type Sync = Pick<Downloads, 'refresh' | 'refreshAsset'> & {
   start(): void;
   /** Sends and downloads at once, whatever the back-off. Never rejects. */
@@ -28,8 +30,8 @@ export function createSync(
   store: Store<State>,
   library: Library,
 ): Sync {
-  const { clock, connection, accounts } = workspace.ports;
-  const backoff = createBackoff(clock, send);
+  const { connection, accounts } = workspace.ports;
+  const backoff = createBackoff(workspace, send);
   const link = createLink(workspace, () => {
     workspace
       .office()
@@ -45,10 +47,16 @@ export function createSync(
     photos.isDelayed,
   );
   const reportCrashes = singleFlight(async () => {
-    if (link.isUp()) await sendCrashes(workspace).catch(() => undefined);
+    if (!link.isUp() || backoff.isResting(CRASHES)) return;
+    try {
+      await sendCrashes(workspace);
+      backoff.forgive(CRASHES);
+    } catch {
+      backoff.fail(CRASHES);
+    }
   });
   const downloads = createDownloads(workspace, link, library);
-  const stops = [link.stop, backoff.forgiveAll, downloads.stop];
+  const stops = [link.forgive, backoff.forgiveAll, downloads.stop];
   let catchingUp: Promise<void> | undefined;
   let started = false;
 
@@ -56,17 +64,18 @@ export function createSync(
     if (!link.isUp()) return;
     photos.pump();
     void sendRecords();
+    void reportCrashes();
   }
 
   function catchUp(): Promise<void> {
     backoff.forgiveAll();
     send();
-    void reportCrashes();
     return downloads.refresh();
   }
 
   async function tryNow(): Promise<void> {
     if (!started) return;
+    link.forgive();
     if (link.isUp()) catchingUp = catchUp();
     await link.check();
     await catchingUp;
@@ -98,6 +107,8 @@ export function createSync(
 
   function onConnection(connected: boolean): void {
     workspace.setStatus({ connected });
+    // Calls made over the old connection would only wait out their deadlines.
+    workspace.hangUp();
     if (connected) void tryNow();
     else link.lost();
   }
