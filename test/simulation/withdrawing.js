@@ -1,0 +1,36 @@
+import { selectQueue } from '../../src/data/queue/outbox';
+import { selectShifts } from '../../src/data/selectors/shifts';
+import { documentsOf } from '../../src/data/sync/recordKinds';
+
+/** Notes that a queue item's author has chosen not to send it. */
+export function withdraw(world, before, item) {
+  const { kind, record } = item;
+  if (kind === 'jobEdit') {
+    world.jobs.get(record.jobId).uncertain = true;
+  } else if (kind === 'shiftEdit') {
+    const { prestartId } = selectShifts(before).get(record.shiftId);
+    Object.assign(world.ledger.get('shifts', { prestartId }), {
+      uncertain: true,
+      fields: { prestartId },
+    });
+  } else {
+    for (const document of documentsOf(item)) {
+      world.ledger.get(...document).standing = item.mayHaveLanded
+        ? 'open'
+        : 'barred';
+    }
+  }
+}
+
+/** What was made with this record, and has certainly not left the phone. */
+export const unsentParts = (state, id) =>
+  selectQueue(state).filter(item => item.partOf === id && !item.mayHaveLanded);
+
+/** An edit replaces a record's photos and defects, and mends its rejection. */
+export function withdrawEarlierVersion(world, before, draft) {
+  if (!draft.revising) return;
+  world.rejecting.delete(draft.id);
+  unsentParts(before, draft.id)
+    .filter(({ kind }) => kind === 'photo' || kind === 'defect')
+    .forEach(item => withdraw(world, before, item));
+}
