@@ -1,6 +1,7 @@
 import { selectIsLocked } from '../../src/data/selectors/assets';
 import { tables } from '../../src/data/tables';
 import { MINUTE } from '../../src/domain/time';
+import { RemoteError } from '../../src/ports/remoteError';
 import { never } from '../support/headlessPhone';
 import { defect } from '../support/samples';
 import { doPrestart, reportDefect } from '../support/work';
@@ -47,6 +48,15 @@ test('a portal that appears mid-day neither fails a record nor passes it off as 
     await clock.advance(5 * SECOND);
     expect(await company.get('defects', id)).toMatchObject({ id });
   }
+});
+
+test('a gateway that rejects every request fails no record', async () => {
+  const { phone, clock } = await memorySite();
+  const reject = () =>
+    Promise.reject(new RemoteError('rejected', 'Bad request.'));
+  ['office.write', 'office.get'].forEach(name => inject(phone, name, reject));
+  await clock.run(reportDefect(phone));
+  expect(phone.queue()).toMatchObject([{ syncState: 'pending' }]);
 });
 
 test('the queue drains when the server returns with no connection event', async () => {

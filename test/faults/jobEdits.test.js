@@ -184,11 +184,12 @@ describe.each([
   ])(
     'the phone shows it, with the download arriving %s the edit’s reply',
     async (__, lag) => {
-      const { phone, company, clock } = await memorySite();
+      const { phone, company, clock } = await emulatorSite();
       inject(phone, 'office.list', replyAfter(clock, lag));
       injectOnce(phone, 'office.edit', async proceed => {
         await proceed();
-        await company.editJob('job', change);
+        await clock.waitFor(company.editJob('job', change));
+        phone.desk().sync.refresh(['jobs']);
         await clock.sleep(5 * SECOND);
       });
       await mark(phone, HOLD);

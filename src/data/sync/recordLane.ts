@@ -124,7 +124,7 @@ export function createRecordLane(
     } else if (alone && kind === 'denied') {
       await lookIntoDenial(first, error);
     } else if (alone && (await link.check())) {
-      // Checked first, since a captive portal rejects everything.
+      // Checked first, since a gateway on the way may be rejecting everything.
       await markFailed(workspace, first.record.id, error);
     }
   }
