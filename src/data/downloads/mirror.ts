@@ -4,7 +4,7 @@ import type { State } from '../store/state';
 import { drop, put, type Change, type Table } from '../store/table';
 import { tables } from '../tables';
 
-export type Sorted<Row> = { rows: Row[]; unreadable: string[] };
+type Sorted<Row> = { rows: Row[]; unreadable: string[] };
 
 /** One malformed document is left out, and spoils no other. */
 export function sortOut<Row>(

@@ -19,7 +19,7 @@ const STUMBLES = 3;
 const LANE = 'photo lane';
 
 /** Puts photo files in the PhotoStore, ahead of the records that need them. */
-export type PhotoLane = {
+type PhotoLane = {
   pump(): void;
   isDelayed(photoId: string): boolean;
 };

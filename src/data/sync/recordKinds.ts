@@ -9,7 +9,7 @@ import { lockKey, tables } from '../tables';
 
 /** Kinds that create documents. The others edit one, by transaction. */
 type RecordKind = Exclude<Kind, 'shiftEdit' | 'jobEdit'>;
-export type RecordItem = Item<RecordKind>;
+type RecordItem = Item<RecordKind>;
 
 type Document = readonly [CollectionName, Fields & { id: string }];
 
