@@ -221,7 +221,8 @@ service cloud.firestore {
     match /serviceSheets/{id} {
       function isSheet(d) {
         return isSigned(d, id, 'userId', ['taskId', 'jobId', 'assetId', 'taskTitle', 'state',
-            'answers', 'completedAt', 'templateId', 'templateVersion', 'notes', 'smu', 'photoIds'])
+            'answers', 'completedAt', 'templateId', 'templateVersion', 'notes', 'smu', 'smuTakenAt',
+            'photoIds'])
           && isId(d.taskId)
           && isId(d.jobId)
           && isId(d.assetId)
@@ -233,7 +234,8 @@ service cloud.firestore {
           && (!('templateId' in d) || isId(d.templateId))
           && isVersion(d.get('templateVersion', 0))
           && isText(d.get('notes', ''), 5000)
-          && isSmu(d.get('smu', 0));
+          && isSmu(d.get('smu', 0))
+          && (!('smuTakenAt' in d) || isMoment(d.smuTakenAt));
       }
 
       allow read: if isCrew();

@@ -41,8 +41,8 @@ export const prestartDraftSchema = draft.extend({
   answers: z.array(prestartAnswerSchema),
   smu: typed,
   lowSmuReason: typed,
-  /** It replaced a draft that had grown too old to count as today's check. */
-  restarted: z.boolean().optional(),
+  /** Set if it replaced a draft too old to count as today's: what that failed. */
+  failedBefore: z.array(z.string()).optional(),
 });
 
 const sheetAnswerSchema = z.object({
@@ -62,6 +62,7 @@ export const sheetDraftSchema = draft.extend({
   /** The item last answered, where work resumes. */
   lastIndex: z.number().optional(),
   smu: typed,
+  smuTakenAt: z.number().optional(),
   notes: typed,
 });
 

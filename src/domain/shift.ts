@@ -24,9 +24,11 @@ export function readShiftEnd(
     return { value: Math.max(now, shift.startAt) };
   }
   const hours = readShiftHours(typedHours);
-  return hours.problem === undefined
-    ? { value: shift.startAt + Math.round(hours.value * HOUR) }
-    : hours;
+  if (hours.problem !== undefined) return hours;
+  const endAt = shift.startAt + Math.round(hours.value * HOUR);
+  return now > shift.startAt && endAt > now
+    ? { problem: 'That is longer than the time since the shift started.' }
+    : { value: endAt };
 }
 
 const highestFinish = (shift: Shift, endAt: number): number =>

@@ -11,6 +11,7 @@ import type {
 
 import type { DefectOrigin } from '../domain/drafts';
 import type { HistoryKind } from '../domain/history/entry';
+import type { Severity } from '../domain/records/defect';
 
 export type PickerPurpose = 'prestart' | 'defect' | 'history';
 
@@ -30,7 +31,8 @@ export type Routes = {
   ActiveShift: undefined;
   EndShift: { nextAssetId?: string };
   CorrectStart: undefined;
-  RaiseDefect: Resume | { origin: DefectOrigin; offered?: string };
+  RaiseDefect:
+    Resume | { origin: DefectOrigin; offered?: string; severity?: Severity };
   Job: { jobId: string };
   TimeEntry: { jobId: string; entryId?: string };
   Sheet: Resume | { jobId: string; taskId: string };

@@ -91,6 +91,8 @@ test('a timer left overnight asks when work stopped, and sign-out names it', asy
   await phone.set({ clockOffsetHours: 20 });
   await (await phone.restart()).tap('Stop timer');
   await expect(home.dialog).toContainText('When did work stop?');
+  await home.reply('Save time');
+  await expect(home.dialog).toContainText('Choose when work stopped.');
   await (
     await detail.pickMoment('Work stopped', Date.now() + 3 * HOUR)
   ).reply('Save time');

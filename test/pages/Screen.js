@@ -61,7 +61,7 @@ export class Screen {
   }
 
   async back(Next) {
-    await this.tap('Back');
+    await this.button('Back').last().click();
     return this.as(Next);
   }
 

@@ -129,6 +129,7 @@ const KINDS = [
       templateVersion: optional(version),
       notes: optional(text(0, LIMITS.longText)),
       smu: optional(smu),
+      smuTakenAt: optional(moment),
       photoIds,
     },
   ],

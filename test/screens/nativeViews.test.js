@@ -42,11 +42,13 @@ async function drawn(finding) {
   return found;
 }
 
+const PRESS = { nativeEvent: {} };
+
 const sees = words => drawn(screen.findAllByText(words));
 const tap = async (words, at = 0) =>
-  fireEventAsync.press((await sees(words))[at]);
+  fireEventAsync.press((await sees(words))[at], PRESS);
 const tapIcon = async label =>
-  fireEventAsync.press(await drawn(screen.findByLabelText(label)));
+  fireEventAsync.press(await drawn(screen.findByLabelText(label)), PRESS);
 const type = async (label, text) =>
   fireEventAsync.changeText(
     (await screen.findAllByLabelText(label)).at(-1),
@@ -111,11 +113,13 @@ test('an operator’s day, with a location that never comes', async () => {
   await tapIcon('Back');
   await tap('Raise defect');
   await type('Description', 'No brakes at all');
+  await tap('Choose…');
   await fireEventAsync(
-    screen.getByLabelText('Severity'),
+    screen.getAllByLabelText('Severity').at(-1),
     'valueChange',
     'critical',
   );
+  await tap('Done');
   await tap('Save defect');
   await tap('Save and stand it down');
   await tap('Understood');

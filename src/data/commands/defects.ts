@@ -2,7 +2,7 @@ import { lockSchema, type Lock } from '../../domain/assets/lock';
 import type { DefectDraft, DefectOrigin } from '../../domain/drafts';
 import { clipText, readDescription, tidyText } from '../../domain/input/text';
 import { LIMITS } from '../../domain/limits';
-import type { NewDefect } from '../../domain/records/defect';
+import type { NewDefect, Severity } from '../../domain/records/defect';
 import { Refusal, valueOrRefuse } from '../../domain/refusal';
 import { enqueue, outbox } from '../queue/outbox';
 import { holdsWork } from '../selectors/drafts';
@@ -12,7 +12,7 @@ import type { State } from '../store/state';
 import { drop, put, type Change } from '../store/table';
 import { drafts, lockKey, tables } from '../tables';
 import type { Workspace } from '../workspace';
-import { draftToSend, sendDraft } from './drafts';
+import { draftToSend, isLateEdit, sendDraft } from './drafts';
 import { photoItems } from './photos';
 
 type DefectDetails = Omit<NewDefect, 'raisedBy' | 'authorName' | 'status'>;
@@ -45,6 +45,7 @@ export async function beginDefect(
   workspace: Workspace,
   origin: DefectOrigin,
   offered?: string,
+  severity?: Severity,
 ): Promise<string> {
   const { assetId, jobId, sheetId, sourceItemId } = origin;
   const key = [assetId, jobId, sheetId, sourceItemId].join('/');
@@ -58,6 +59,7 @@ export async function beginDefect(
         startedAt: workspace.ports.clock.now(),
         description: offered ?? '',
         offered,
+        severity,
         photos: [],
       }),
     ];
@@ -77,8 +79,10 @@ export const raiseDefect = (workspace: Workspace, key: string): Promise<void> =>
     const draft = draftToSend(state, drafts.defect, key);
     if (!draft.severity) throw new Refusal(defectProblems(draft).severity);
     const photoIds = draft.photos.map(photo => photo.id);
+    const late = isLateEdit(state, draft);
     const defect = ownDefect(workspace, state, {
       ...draft,
+      ...(late && { id: workspace.ports.newId(), repeatOf: draft.id }),
       severity: draft.severity,
       description: valueOrRefuse(readDescription(draft.description)),
       photoIds,
@@ -90,7 +94,7 @@ export const raiseDefect = (workspace: Workspace, key: string): Promise<void> =>
       ...sendDraft(state, drafts.defect, key, [
         ...photoItems(workspace, state, draft.photos, {
           ownerType: 'defect',
-          ownerId: draft.id,
+          ownerId: defect.id,
         }),
         { kind: 'defect', record: defect, after: photoIds },
       ]),

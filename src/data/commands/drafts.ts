@@ -1,7 +1,7 @@
 import type { Draft } from '../../domain/drafts';
 import { Refusal } from '../../domain/refusal';
-import { enqueue, type NewItem } from '../queue/outbox';
-import { requeue } from '../queue/withdrawal';
+import { enqueue, findItem, type NewItem } from '../queue/outbox';
+import { canEdit, requeue } from '../queue/withdrawal';
 import { rowOf } from '../store/rows';
 import type { State } from '../store/state';
 import { drop, type Change, type Table } from '../store/table';
@@ -22,6 +22,16 @@ export function draftToSend<Row>(
   return draft;
 }
 
+/**
+ * Whether the record went to the office while it was being edited. What the
+ * edit adds, which may be a critical fault, then goes as new records.
+ */
+export function isLateEdit(state: State, draft: Draft | undefined): boolean {
+  if (!draft?.revising) return false;
+  const item = findItem(state, draft.id);
+  return !item || !canEdit(item);
+}
+
 /** Swaps a draft for its queue items. */
 export function sendDraft<Row extends Draft>(
   state: State,
@@ -30,12 +40,14 @@ export function sendDraft<Row extends Draft>(
   items: readonly NewItem[],
 ): Change[] {
   const draft = draftToSend(state, table, key);
-  return [
-    ...(draft.revising
+  const queued =
+    draft.revising && !isLateEdit(state, draft)
       ? requeue(state, draft.id, items)
-      : enqueue(state, items)),
-    drop(table, key),
-  ];
+      : enqueue(
+          state,
+          items.filter(item => !findItem(state, item.record.id)),
+        );
+  return [...queued, drop(table, key)];
 }
 
 export async function discardDraft(

@@ -1,4 +1,4 @@
-import { doubtAboutStart } from '../../domain/assets/smu';
+import { doubtAboutStart, type LastSmu } from '../../domain/assets/smu';
 import type { PrestartDraft } from '../../domain/drafts';
 import { readSmu } from '../../domain/input/numbers';
 import { readText } from '../../domain/input/text';
@@ -34,7 +34,7 @@ import { drop, ONLY, put } from '../store/table';
 import { drafts, tables } from '../tables';
 import type { Workspace } from '../workspace';
 import { locksFor, ownDefect } from './defects';
-import { draftToSend, sendDraft } from './drafts';
+import { draftToSend, isLateEdit, sendDraft } from './drafts';
 import { photoItems } from './photos';
 
 const RECENT_ASSETS = 5;
@@ -73,6 +73,23 @@ export const beginPrestart = (
 export const readLowSmuReason = (typed: string): Checked<string> =>
   readText(typed, LIMITS.note, 'Say why the reading is lower.');
 
+export type StartDoubt = { about: 'low' | 'high'; smu: number; last: LastSmu };
+
+/** An edit that leaves the SMU as it was is not asked about it again. */
+export function startDoubt(
+  state: State,
+  draft: PrestartDraft,
+  smu: number,
+  now: number,
+): StartDoubt | undefined {
+  const asset = selectAsset(state, draft.assetId);
+  if (!asset || records.prestart.one(state, draft.id)?.startSmu === smu)
+    return undefined;
+  const last = selectLastSmu(state, asset, now);
+  const about = doubtAboutStart(smu, last, now);
+  return about && { about, smu, last };
+}
+
 function prestartOf(
   workspace: Workspace,
   state: State,
@@ -84,18 +101,14 @@ function prestartOf(
       'This check was begun over 12 hours ago. Do it again for today.',
     );
   }
-  const asset = selectAsset(state, draft.assetId);
   const startSmu = valueOrRefuse(readSmu(draft.smu));
   const earlier = rowOf(state, outbox.prestart, draft.id)?.record;
-  let lowSmuReason = earlier?.lowSmuReason;
-  if (startSmu !== earlier?.startSmu && asset) {
-    const low =
-      doubtAboutStart(startSmu, selectLastSmu(state, asset, now), now) ===
-      'low';
-    lowSmuReason = low
+  const kept =
+    startSmu === earlier?.startSmu ? earlier.lowSmuReason : undefined;
+  const lowSmuReason =
+    startDoubt(state, draft, startSmu, now)?.about === 'low'
       ? valueOrRefuse(readLowSmuReason(draft.lowSmuReason))
-      : undefined;
-  }
+      : kept;
   return {
     submittedAt: now,
     ...earlier,
@@ -202,6 +215,11 @@ export const submitPrestart = (
     const shift = shiftOf(workspace, state, draft, prestart);
     const defects = defectsOf(workspace, state, draft, prestart);
     const photos = photosInUse(draft);
+    const item: NewItem = {
+      kind: 'prestart',
+      record: { ...prestart, shift },
+      after: photos.map(photo => photo.id),
+    };
     const recent = rowOf(state, tables.recentAssets, ONLY) ?? [];
 
     return withOpenShift(state, [
@@ -210,11 +228,7 @@ export const submitPrestart = (
           ownerType: 'prestart',
           ownerId: draft.id,
         }),
-        {
-          kind: 'prestart',
-          record: { ...prestart, shift },
-          after: photos.map(photo => photo.id),
-        },
+        ...(isLateEdit(state, draft) ? [] : [item]),
         ...defects.map((record): NewItem => ({
           kind: 'defect',
           record,

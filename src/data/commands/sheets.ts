@@ -1,7 +1,6 @@
 import type { SheetDraft } from '../../domain/drafts';
 import { readSmu } from '../../domain/input/numbers';
 import { tidyText } from '../../domain/input/text';
-import { progressAfterTask } from '../../domain/jobs/progress';
 import {
   answersOfSheet,
   blankSheet,
@@ -17,8 +16,8 @@ import type { State } from '../store/state';
 import { put } from '../store/table';
 import { drafts } from '../tables';
 import type { Workspace } from '../workspace';
-import { draftToSend, sendDraft } from './drafts';
-import { jobEditItem } from './jobs';
+import { draftToSend, isLateEdit, sendDraft } from './drafts';
+import { jobEditItem, progressItems } from './jobs';
 import { photoItems } from './photos';
 
 export const sheetKey = (jobId: string, taskId: string): string =>
@@ -67,12 +66,9 @@ function taskDoneItems(
   const { taskId } = draft;
   const job = selectJob(state, draft.jobId);
   if (job?.tasks.find(task => task.id === taskId)?.status !== 'todo') return [];
-  const progress = progressAfterTask(job, taskId);
   return [
     jobEditItem(workspace, state, job, { type: 'taskDone', taskId }),
-    ...(progress
-      ? [jobEditItem(workspace, state, job, { type: 'progress', ...progress })]
-      : []),
+    ...progressItems(workspace, state, job, taskId),
   ].map(item => ({ ...item, after: [draft.id], partOf: draft.id }));
 }
 
@@ -86,16 +82,19 @@ export const completeSheet = (
     if (smu ?? notes) throw new Refusal(smu ?? notes);
     const photoIds = draft.photos.map(photo => photo.id);
 
+    const late = isLateEdit(state, draft);
+    const id = late ? workspace.ports.newId() : draft.id;
+
     return sendDraft(state, drafts.sheet, key, [
       ...photoItems(workspace, state, draft.photos, {
         ownerType: 'sheet',
-        ownerId: draft.id,
+        ownerId: id,
       }),
       {
         kind: 'sheet',
         after: photoIds,
         record: {
-          id: draft.id,
+          id,
           assetId: draft.assetId,
           jobId: draft.jobId,
           taskId: draft.taskId,
@@ -105,12 +104,14 @@ export const completeSheet = (
           userId: workspace.userId,
           authorName: selectUserName(state),
           state: 'complete',
-          completedAt: draft.revising
-            ? draft.startedAt
-            : workspace.ports.clock.now(),
+          completedAt:
+            draft.revising && !late
+              ? draft.startedAt
+              : workspace.ports.clock.now(),
           answers: answersOfSheet(draft),
           notes: tidyText(draft.notes) || undefined,
           smu: readSmu(draft.smu).value,
+          smuTakenAt: draft.smu.trim() ? draft.smuTakenAt : undefined,
           photoIds,
         },
       },

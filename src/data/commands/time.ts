@@ -39,7 +39,7 @@ const entryItem = (
   },
 });
 
-function closeTimer(
+export function closeTimer(
   workspace: Workspace,
   state: State,
   endAt: number,

@@ -1,20 +1,28 @@
 import { draftOfSheet } from '../../domain/jobs/sheet';
 import { draftOfPrestart } from '../../domain/prestart/draft';
 import { Refusal } from '../../domain/refusal';
-import { dropItem, findItem, putItem, type Item } from '../queue/outbox';
+import {
+  dropItem,
+  enqueue,
+  findItem,
+  putItem,
+  type Item,
+} from '../queue/outbox';
 import {
   ALREADY_SENT,
   canDelete,
   editableItem,
   partsOf,
 } from '../queue/withdrawal';
+import { selectJob } from '../selectors/jobs';
 import { withOpenShift } from '../selectors/shifts';
-import { rowOf } from '../store/rows';
+import { after, rowOf } from '../store/rows';
 import type { State } from '../store/state';
 import { drop, put, type Change } from '../store/table';
 import { drafts } from '../tables';
 import type { Workspace } from '../workspace';
 import { revisionKey } from './drafts';
+import { progressItems } from './jobs';
 import { photosById, sweepPhotos } from './photos';
 
 export const retryItem = (workspace: Workspace, id: string): Promise<void> =>
@@ -25,6 +33,19 @@ export const retryItem = (workspace: Workspace, id: string): Promise<void> =>
       : [];
   });
 
+/** Moves a job along by the tasks that are still done once a sheet has gone. */
+function progressAnew(
+  workspace: Workspace,
+  state: State,
+  jobId: string,
+): Change[] {
+  const job = selectJob(state, jobId);
+  const done = job?.tasks.find(task => task.status === 'done');
+  return job && done
+    ? enqueue(state, progressItems(workspace, state, job, done.id))
+    : [];
+}
+
 export async function deleteUnsent(
   workspace: Workspace,
   id: string,
@@ -32,8 +53,12 @@ export async function deleteUnsent(
   await workspace.save(state => {
     const item = findItem(state, id);
     if (!item || !canDelete(item)) throw new Refusal(ALREADY_SENT);
+    const removals = [item, ...partsOf(state, item)].map(dropItem);
     return withOpenShift(state, [
-      ...[item, ...partsOf(state, item)].map(dropItem),
+      ...removals,
+      ...(item.kind === 'sheet'
+        ? progressAnew(workspace, after(state, removals), item.record.jobId)
+        : []),
       ...Object.values(drafts).map(table => drop(table, revisionKey(id))),
     ]);
   });

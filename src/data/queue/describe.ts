@@ -11,8 +11,11 @@ import {
 } from '../../domain/wording';
 import { selectFleetNo } from '../selectors/assets';
 import { nameOfJob, selectJob } from '../selectors/jobs';
+import { selectRoles } from '../selectors/session';
 import type { State } from '../store/state';
-import type { Item, Kind } from './outbox';
+import type { LinkState } from '../store/status';
+import { rolesAllow } from '../sync/recordKinds';
+import { blockersOf, type Item, type Kind } from './outbox';
 
 const NOUNS: Record<Kind, [one: string, many?: string]> = {
   photo: ['photo'],
@@ -103,4 +106,23 @@ export function describeQueued(
           };
     }
   }
+}
+
+const WAITS: Record<LinkState, string> = {
+  checking: 'signal',
+  down: 'signal',
+  signIn: 'you to sign in again',
+  inactive: 'your account to be active',
+  up: 'its turn',
+};
+
+/** Completes "Waiting for …". */
+export function waitOf(state: State, item: Item): string {
+  const { link } = state.status;
+  const blockers = countByKind(blockersOf(state, item));
+  if (blockers.length) return blockers.join(' and ');
+  if (link !== 'up') return WAITS[link];
+  if (!rolesAllow(selectRoles(state), item))
+    return 'your role to be given back';
+  return item.attempts ? 'its next try' : WAITS.up;
 }

@@ -36,16 +36,18 @@ export const canDelete = (item: Item): boolean =>
 
 /** The unsent items that are deleted with this one. */
 export function partsOf(state: State, whole: Item): Item[] {
-  const completesItsJob = (item: Item): boolean =>
+  // A completion, or a percent worked out from tasks, counted this sheet's task.
+  const countsOnIt = (item: Item): boolean =>
     whole.kind === 'sheet' &&
     item.kind === 'jobEdit' &&
     item.record.jobId === whole.record.jobId &&
     item.record.type === 'progress' &&
-    item.record.status === 'completed';
+    item.seq > whole.seq &&
+    (item.record.status === 'completed' || item.partOf !== undefined);
   return OUTBOX_TABLES.flatMap(table =>
     rowsOf(state, table).filter(
       item =>
-        (item.partOf === whole.record.id || completesItsJob(item)) &&
+        (item.partOf === whole.record.id || countsOnIt(item)) &&
         !item.mayHaveLanded,
     ),
   );

@@ -10,7 +10,7 @@ import {
 } from '../../domain/assets/smu';
 import { newestTemplate } from '../../domain/checklist';
 import type { Asset } from '../../domain/records/asset';
-import type { Defect } from '../../domain/records/defect';
+import { withoutRepeats, type Defect } from '../../domain/records/defect';
 import type { Template } from '../../domain/records/template';
 import { rowOf, rowsOf } from '../store/rows';
 import type { State } from '../store/state';
@@ -44,7 +44,7 @@ export const selectLocksOf = (state: State, assetId: string): Lock[] =>
 export const selectIsLocked = (state: State, assetId: string): boolean =>
   selectLocksOf(state, assetId).length > 0;
 
-/** Newest first. */
+/** Newest first. A fault that has been reported again counts once. */
 export const selectOpenDefectsOf: (state: State, assetId: string) => Defect[] =
   createSelector(
     [
@@ -52,9 +52,11 @@ export const selectOpenDefectsOf: (state: State, assetId: string) => Defect[] =
       (_: State, assetId: string) => assetId,
     ],
     (defects, assetId) =>
-      defects
-        .filter(each => each.assetId === assetId && each.status !== 'closed')
-        .sort((a, b) => b.createdAt - a.createdAt),
+      withoutRepeats(
+        defects.filter(
+          each => each.assetId === assetId && each.status !== 'closed',
+        ),
+      ).sort((a, b) => b.createdAt - a.createdAt),
   );
 
 const selectReadings = createSelector(
@@ -80,9 +82,15 @@ const selectReadings = createSelector(
         reason: prestart.lowSmuReason,
       });
     }
-    for (const { assetId, smu, completedAt, authorName } of sheets) {
-      if (assetId && smu !== undefined && completedAt !== undefined) {
-        add(assetId, { smu, takenAt: completedAt, takenBy: authorName });
+    for (const {
+      assetId,
+      smu,
+      completedAt,
+      smuTakenAt: takenAt = completedAt,
+      authorName,
+    } of sheets) {
+      if (assetId && smu !== undefined && takenAt !== undefined) {
+        add(assetId, { smu, takenAt, takenBy: authorName });
       }
     }
     return readings;

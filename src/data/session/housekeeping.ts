@@ -2,13 +2,12 @@ import { earliestEntry } from '../../domain/jobs/timeLog';
 import { DAY } from '../../domain/time';
 import { locksFor } from '../commands/defects';
 import { sweepPhotos } from '../commands/photos';
-import { findItem, outbox, selectUnsentIds } from '../queue/outbox';
-import { selectDrafts } from '../selectors/drafts';
+import { outbox, selectUnsentIds } from '../queue/outbox';
 import { withOpenShift } from '../selectors/shifts';
 import { rowOf, rowsOf } from '../store/rows';
 import type { State } from '../store/state';
 import { drop, type Change, type Table } from '../store/table';
-import { drafts, lockKey, tables } from '../tables';
+import { lockKey, tables } from '../tables';
 import type { Workspace } from '../workspace';
 
 /** How long the phone keeps its copy of what the office has. */
@@ -83,18 +82,11 @@ const missingLocks = (state: State): Change[] =>
       ),
   );
 
-/** Edits left unfinished of records that have since gone to the office. */
-const spentRevisions = (state: State): Change[] =>
-  selectDrafts(state)
-    .filter(({ draft }) => draft.revising && !findItem(state, draft.id))
-    .map(({ kind, key }) => drop(drafts[kind], key));
-
 /** Runs at each start. Only what the office has is ever evicted. */
 export async function keepHouse(workspace: Workspace): Promise<void> {
   await workspace.save(state =>
     withOpenShift(state, [
       ...missingLocks(state),
-      ...spentRevisions(state),
       ...expiredCopies(state, workspace.ports.clock.now()),
     ]),
   );

@@ -3,7 +3,7 @@ import type { Asset } from '../records/asset';
 import type { Shift } from '../records/shift';
 import { CLOCK_SKEW, HOUR } from '../time';
 
-const LIKELY_TYPO_HOURS = 24;
+export const LIKELY_TYPO_HOURS = 24;
 
 export type Reading = {
   smu: number;

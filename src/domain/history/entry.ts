@@ -69,7 +69,9 @@ export function entryOf({ kind, record }: HistoryRecord): Entry {
         id,
         at: record.updatedAt,
         title: record.type,
-        detail: sayAll(...record.tasks.map(task => task.title)),
+        detail: sayAll(
+          ...record.tasks.map(task => task.title !== record.type && task.title),
+        ),
       };
     case 'sheet': {
       const { answers } = record;

@@ -3,6 +3,8 @@ import { LIMITS } from '../limits';
 import type { Job, JobStatus, Task } from '../records/job';
 import type { Checked } from '../refusal';
 
+const MOST_LISTED = 5;
+
 export type Progress = {
   status: JobStatus;
   percentComplete: number;
@@ -16,6 +18,12 @@ export function readProgress(job: Job, wanted: Progress): Checked<Progress> {
   const { status, percentComplete } = wanted;
   if (status === 'completed') {
     const open = openTasks(job).map(task => `• ${task.title}`);
+    if (open.length > MOST_LISTED)
+      open.splice(
+        MOST_LISTED,
+        Infinity,
+        `and ${open.length - MOST_LISTED} more`,
+      );
     return open.length
       ? {
           problem: ['Finish every task first. Still to do:', ...open].join(

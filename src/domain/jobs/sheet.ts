@@ -55,6 +55,7 @@ export const draftOfSheet = (
   })),
   photos,
   smu: sheet.smu?.toString() ?? '',
+  smuTakenAt: sheet.smuTakenAt,
   notes: sheet.notes ?? '',
 });
 

@@ -1,4 +1,4 @@
-import { itemOfAnswer, outOfRange } from '../checklist';
+import { itemOfAnswer, outOfRange, sayRange } from '../checklist';
 import type { DraftPhoto, PrestartDraft } from '../drafts';
 import { readMeasurement } from '../input/numbers';
 import { readText } from '../input/text';
@@ -7,6 +7,7 @@ import type { TakenPhoto } from '../records/photo';
 import type { Prestart } from '../records/prestart';
 import type { Template, TemplateItem } from '../records/template';
 import { CLOCK_SKEW, HOUR } from '../time';
+import { sayNumber } from '../wording';
 
 const FRESH_FOR = 12 * HOUR;
 
@@ -48,7 +49,7 @@ export function restartPrestart(
     ...blankPrestart(old.id, old.assetId, template, now),
     answers: template.items.map(item => ({ comment: comments.get(item.id) })),
     photos: old.photos,
-    restarted: true,
+    failedBefore: itemsAnswered(old, 'fail').map(item => item.text),
   };
 }
 
@@ -112,23 +113,23 @@ export type Concern = { about: 'range' | 'na' | 'fail'; items: string[] };
 
 /** What is confirmed before a prestart is submitted, the gravest last. */
 export function concernsIn(draft: PrestartDraft): Concern[] {
-  const isCritical = (item: TemplateItem): boolean => item.critical;
-  const passedOutOfRange = draft.template.items.filter((item, at) => {
-    const { result, reading = '' } = draft.answers[at] ?? {};
-    return (
-      result === 'pass' &&
-      outOfRange(readMeasurement(reading, item.unit).value, item)
+  const critical = (result: 'fail' | 'na'): string[] =>
+    itemsAnswered(draft, result).flatMap(item =>
+      item.critical ? item.text : [],
     );
+  const passedOutOfRange = draft.template.items.flatMap((item, at) => {
+    const { result, reading = '' } = draft.answers[at] ?? {};
+    const { value } = readMeasurement(reading, item.unit);
+    return result === 'pass' && value !== undefined && outOfRange(value, item)
+      ? `${item.text}${item.critical ? ' (critical)' : ''}: ${sayNumber(value, item.unit)}. ${sayRange(item)}`
+      : [];
   });
-  return (
-    [
-      ['range', passedOutOfRange],
-      ['na', itemsAnswered(draft, 'na').filter(isCritical)],
-      ['fail', itemsAnswered(draft, 'fail').filter(isCritical)],
-    ] as const
-  )
-    .map(([about, items]) => ({ about, items: items.map(item => item.text) }))
-    .filter(concern => concern.items.length);
+  const concerns: Concern[] = [
+    { about: 'range', items: passedOutOfRange },
+    { about: 'na', items: critical('na') },
+    { about: 'fail', items: critical('fail') },
+  ];
+  return concerns.filter(concern => concern.items.length);
 }
 
 /** The photos that go with the prestart: those on items that still fail. */

@@ -37,7 +37,7 @@ export function answersOfPrestart(draft: PrestartDraft): PrestartAnswer[] {
 }
 
 /** A failed item as a defect's description, within its 10 to 500 characters. */
-export function describeFailure(answer: PrestartAnswer): string {
+export function describeFailure(answer: Partial<PrestartAnswer>): string {
   const reading =
     answer.value === undefined
       ? ''

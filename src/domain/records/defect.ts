@@ -45,3 +45,16 @@ export const newDefectSchema = defectSchema.extend({
 
 export type Defect = z.infer<typeof defectSchema>;
 export type NewDefect = z.infer<typeof newDefectSchema>;
+
+/** Leaves out reports that add nothing to a first report among these. */
+export const withoutRepeats = <
+  Report extends Partial<Pick<Defect, 'id' | 'repeatOf' | 'severity'>>,
+>(
+  reports: readonly Report[],
+): Report[] =>
+  reports.filter(
+    ({ repeatOf, severity }) =>
+      !reports.some(
+        first => first.id === repeatOf && first.severity === severity,
+      ),
+  );

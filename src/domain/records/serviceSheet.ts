@@ -34,6 +34,8 @@ export const serviceSheetSchema = z.object({
   templateVersion: templateVersion.optional(),
   notes: text(LIMITS.longText).optional(),
   smu: smu.optional(),
+  /** A sheet can be finished days after its meter was read. */
+  smuTakenAt: moment.optional(),
   photoIds: photoIds.default([]),
   ...provenance,
 });

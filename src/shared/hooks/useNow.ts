@@ -2,13 +2,15 @@ import { useEffect, useState } from 'react';
 
 import { usePorts } from './useRuntime';
 
-/** The time, with a redraw at least this often. */
-export function useNow(everyMs = 20_000): number {
+const REDRAW_EVERY = 20_000;
+
+/** The time, which keeps its component redrawing. */
+export function useNow(): number {
   const { clock } = usePorts();
   const [tick, setTick] = useState(0);
   useEffect(
-    () => clock.after(everyMs, () => setTick(tick + 1)),
-    [clock, everyMs, tick],
+    () => clock.after(REDRAW_EVERY, () => setTick(tick + 1)),
+    [clock, tick],
   );
   return clock.now();
 }

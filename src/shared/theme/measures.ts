@@ -4,7 +4,6 @@ export const space = {
   md: 12,
   lg: 16,
   xl: 20,
-  xxl: 24,
   huge: 32,
 } as const;
 

@@ -3,6 +3,22 @@ import { test as base, expect } from '@playwright/test';
 import { HomePage, SignInPage } from '../../pages';
 import { openCompany } from '../../support/company';
 
+/**
+ * Runs in the page. The app takes two quick taps on one spot for a bounce, so
+ * this dates each tap a second after the last, which spares the tests the wait.
+ */
+export function atAPersonsPace() {
+  let time = 0;
+  window.addEventListener(
+    'click',
+    event =>
+      Object.defineProperty(event, 'timeStamp', {
+        value: (time += event.detail > 1 ? 150 : 1000),
+      }),
+    true,
+  );
+}
+
 /** One phone: a browser context with storage of its own. */
 class Phone {
   constructor(page) {
@@ -10,6 +26,7 @@ class Phone {
   }
 
   async launch(Next = SignInPage) {
+    await (this.paced ??= this.page.addInitScript(atAPersonsPace));
     await this.page.goto('/');
     return new Next(this.page).shown();
   }

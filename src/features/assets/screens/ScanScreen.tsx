@@ -1,8 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { LONGEST_CODE } from '../../../domain/assets/assetCode';
+import { clipText } from '../../../domain/input/text';
 import { BigButton } from '../../../shared/components/buttons/BigButton';
 import { TextBox } from '../../../shared/components/forms/TextBox';
 import { CameraRoom } from '../../../shared/components/photos/CameraRoom';
@@ -26,6 +27,15 @@ export function ScanScreen({
   const [problem, setProblem] = useState<string>();
   const take = (code: string): void => setProblem(chooseByCode(code));
 
+  // A code that is still in view after Cancel or Back is not scanned anew.
+  const lastSeen = useRef('');
+  function onSeen(code: string): void {
+    if (code === lastSeen.current) return;
+    lastSeen.current = code;
+    setTyped(clipText(code, LONGEST_CODE));
+    take(code);
+  }
+
   return (
     <CameraRoom
       title="Scan the machine’s code"
@@ -33,7 +43,7 @@ export function ScanScreen({
       onClose={navigation.goBack}
       renderView={preview => (
         <>
-          {scanning && <camera.Scanner {...preview} onCode={take} />}
+          {scanning && <camera.Scanner {...preview} onCode={onSeen} />}
           <View style={[StyleSheet.absoluteFill, styles.overlay]}>
             <View style={styles.target} />
           </View>

@@ -16,7 +16,7 @@ export function RaiseDefectScreen({
       async () =>
         'draftKey' in params
           ? params.draftKey
-          : beginDefect(desk, params.origin, params.offered),
+          : beginDefect(desk, params.origin, params.offered, params.severity),
       [desk, params],
     ),
   );

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { defectProblems, raiseDefect } from '../../../data/commands/defects';
+import { isLateEdit } from '../../../data/commands/drafts';
 import { selectAsset } from '../../../data/selectors/assets';
 import { drafts } from '../../../data/tables';
 import type { DefectDraft } from '../../../domain/drafts';
@@ -41,11 +42,16 @@ export function useDefectViewModel(draftKey: string): DefectViewModel {
   const save = (): void =>
     run(async () => {
       setConfirming(false);
+      const late = isLateEdit(desk.getState(), draft);
       await raiseDefect(desk, draftKey);
       if (draft?.severity === 'critical') {
         routes.replace('DoNotOperate', { assetId: draft.assetId });
       } else {
-        toast('Defect saved on this phone');
+        toast(
+          late
+            ? 'The first had already gone, so this goes as a follow-up.'
+            : 'Defect saved on this phone',
+        );
         routes.goBack();
       }
     });

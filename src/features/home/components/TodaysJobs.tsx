@@ -8,7 +8,7 @@ import {
 import { selectIsReadyOffline, selectJobs } from '../../../data/selectors/jobs';
 import { isForToday } from '../../../domain/jobs/today';
 import type { Job } from '../../../domain/records/job';
-import { sayCount, sayMoment } from '../../../domain/wording';
+import { sayAll, sayCount, sayMoment } from '../../../domain/wording';
 import { Blank } from '../../../shared/components/feedback/Blank';
 import { IdBadge, Pill } from '../../../shared/components/feedback/Pill';
 import { Facts } from '../../../shared/components/layout/Facts';
@@ -46,13 +46,13 @@ function JobCard({ job, now }: { job: Job; now: number }): ReactElement {
       <Pile gap="xs">
         <Txt as="heading">{job.type}</Txt>
         <Txt as="small" ink="soft">
-          {name}
+          {sayAll(`Priority ${job.priority}`, name)}
         </Txt>
       </Pile>
       <Facts
         facts={{
           Scheduled: sayMoment(job.scheduledStart, now),
-          [`Priority ${job.priority}`]: `${job.percentComplete}% complete`,
+          Progress: `${job.percentComplete}%`,
         }}
       />
       {(locked || ready) && (

@@ -1,7 +1,8 @@
+import { dismissDamage } from '../../../data/commands/preferences';
 import { selectSession } from '../../../data/selectors/session';
 import { INACTIVE } from '../../../data/session/signIn';
 import { rowOf, rowsOf, tableOf } from '../../../data/store/rows';
-import { ONLY, put } from '../../../data/store/table';
+import { ONLY } from '../../../data/store/table';
 import { tables, type Notice } from '../../../data/tables';
 import { sayCount } from '../../../domain/wording';
 import { useAction } from '../../../shared/hooks/useAction';
@@ -62,8 +63,7 @@ export function useNoticesViewModel(): {
           'Nothing has been overwritten, and the rest of your work is here. Please report this in Settings.',
         action: {
           label: 'Dismiss',
-          onPress: () =>
-            run(() => desk.save(() => [put(tables.damageSeen, ONLY, damaged)])),
+          onPress: () => run(() => dismissDamage(desk)),
         },
       },
     leftOut.length > 0 && {

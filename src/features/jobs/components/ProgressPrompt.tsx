@@ -1,7 +1,5 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
-import { setProgress } from '../../../data/commands/jobs';
-import { openTasks } from '../../../domain/jobs/progress';
 import { LIMITS } from '../../../domain/limits';
 import type { Job } from '../../../domain/records/job';
 import { JOB_STATUS_WORDS } from '../../../domain/wording';
@@ -12,33 +10,16 @@ import { RadioRows } from '../../../shared/components/forms/RadioRows';
 import { TextBox } from '../../../shared/components/forms/TextBox';
 import { Line } from '../../../shared/components/layout/Stacks';
 import { Txt } from '../../../shared/components/typography/Txt';
-import { useAction } from '../../../shared/hooks/useAction';
-import { useDesk } from '../../../shared/hooks/useRuntime';
+import { useProgressViewModel } from '../viewmodels/useProgressViewModel';
 
-const STEP = 10;
 const HOLD_REASONS = ['Waiting on parts', 'Machine in use'];
 
 type Props = { job: Job; onClose(): void };
 
 export function ProgressPrompt({ job, onClose }: Props): ReactElement {
-  const desk = useDesk();
-  const { run, problem } = useAction();
-  const allDone = job.tasks.length > 0 && !openTasks(job).length;
-  const [status, setStatus] = useState(allDone ? 'completed' : job.status);
-  const [percent, setPercent] = useState(job.percentComplete);
-  const [holdNote, setHoldNote] = useState(
-    job.status === 'on_hold' ? (job.holdNote ?? '') : '',
-  );
-
-  const save = (): void =>
-    run(async () => {
-      await setProgress(desk, job.id, {
-        status,
-        percentComplete: percent,
-        holdNote,
-      });
-      onClose();
-    });
+  const { status, percentComplete, holdNote, problem, change, step, save } =
+    useProgressViewModel(job, onClose);
+  const setHoldNote = (text: string): void => change({ holdNote: text });
 
   return (
     <Prompt
@@ -51,7 +32,7 @@ export function ProgressPrompt({ job, onClose }: Props): ReactElement {
         label="Status"
         words={JOB_STATUS_WORDS}
         value={status}
-        onChange={setStatus}
+        onChange={chosen => change({ status: chosen })}
       />
       {status === 'on_hold' && (
         <>
@@ -74,22 +55,20 @@ export function ProgressPrompt({ job, onClose }: Props): ReactElement {
             large
             label="Less complete"
             icon="minus"
-            onPress={() =>
-              setPercent(Math.max(0, (Math.ceil(percent / STEP) - 1) * STEP))
-            }
+            repeats
+            onPress={() => step(-1)}
           />
           <Txt
             as="heading"
             aria-live="polite"
             centered
-          >{`${percent}% complete`}</Txt>
+          >{`${percentComplete}% complete`}</Txt>
           <SquareButton
             large
             label="More complete"
             icon="plus"
-            onPress={() =>
-              setPercent(Math.min(100, (Math.floor(percent / STEP) + 1) * STEP))
-            }
+            repeats
+            onPress={() => step(1)}
           />
         </Line>
       )}

@@ -4,6 +4,7 @@ import { selectAsset, selectFleetNo } from '../../../data/selectors/assets';
 import { selectIsReadyOffline } from '../../../data/selectors/jobs';
 import { records } from '../../../data/selectors/records';
 import type { Entry } from '../../../domain/history/entry';
+import { withoutRepeats } from '../../../domain/records/defect';
 import type { Job } from '../../../domain/records/job';
 import type { TimeEntry } from '../../../domain/records/timeEntry';
 import { sayAll } from '../../../domain/wording';
@@ -49,8 +50,8 @@ export function useJobViewModel(job: Job): JobViewModel {
       entry => entry.kind === 'sheet' && entry.jobId === id,
     ),
     defects: defects.filter(entry => entry.jobId === id),
-    otherDefects: defects.filter(
-      entry => entry.jobId !== id && entry.status !== 'closed',
+    otherDefects: withoutRepeats(
+      defects.filter(entry => entry.jobId !== id && entry.status !== 'closed'),
     ),
     timeEntries,
     minutes: timeEntries.reduce((sum, entry) => sum + entry.minutes, 0),

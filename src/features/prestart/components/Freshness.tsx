@@ -23,18 +23,18 @@ export function Freshness({
   const desk = useDesk();
   const now = useNow();
   const stale = useDraftPart(handle, draft => isStale(draft, now));
-  const restarted = useDraftPart(handle, draft => draft.restarted);
+  const failedBefore = useDraftPart(handle, draft => draft.failedBefore);
 
   useEffect(() => {
     // Should this fail, Submit refuses the stale draft.
     if (stale) beginPrestart(desk, assetId).then(onRestart, () => undefined);
   }, [stale, desk, assetId, onRestart]);
 
-  return stale || restarted ? (
+  return stale || failedBefore ? (
     <Callout
-      tone="accent"
+      tone={failedBefore?.length ? 'warn' : 'accent'}
       title="Check everything again"
-      message="Your earlier draft was over 12 hours old. Its comments and photos come back if you fail the same items."
+      message={`Your earlier draft was over 12 hours old.${failedBefore?.length ? ` It failed ${failedBefore.join(', ')}, and was never sent. Fail an item again and its comment and photos come back.` : ''}`}
     />
   ) : null;
 }

@@ -51,6 +51,7 @@ export const PrestartItem = memo(function PrestartItem({
     change,
     settle,
     confirmKnown,
+    reportNow,
   } = usePrestartItemViewModel(props);
   const { result, reading = '', comment = '' } = answer;
   const readingBox = useRef<TextInput>(null);
@@ -130,6 +131,19 @@ export const PrestartItem = memo(function PrestartItem({
             photos={photos}
             used={photosUsed}
           />
+          {item.critical && (
+            <Callout
+              tone="bad"
+              title="Do not run it. Tag the machine."
+              message="Nobody else knows until you submit. If you stop the check here, report it now."
+            >
+              <BigButton
+                look="plain"
+                label="Report it now"
+                onPress={reportNow}
+              />
+            </Callout>
+          )}
         </>
       )}
     </StripCard>

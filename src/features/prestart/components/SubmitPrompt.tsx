@@ -79,7 +79,7 @@ export function SubmitPrompt({
       {...words}
       confirm={{
         label,
-        look: question.about === 'fail' ? 'danger' : 'main',
+        look: ['fail', 'range'].includes(question.about) ? 'danger' : 'main',
         onPress: onConfirm,
       }}
       cancelLabel="Go back"

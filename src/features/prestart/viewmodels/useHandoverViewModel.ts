@@ -37,10 +37,7 @@ export function useHandoverViewModel(assetId: string): HandoverViewModel {
   return {
     now: useNow(),
     last: useLastSmu(assetId),
-    // A fault that has been reported again is still one fault.
-    defects: open.filter(
-      defect => !open.some(first => first.id === defect.repeatOf),
-    ),
+    defects: open,
     colleagueShift: useMemo(
       () =>
         [...shifts.values()].find(

@@ -14,11 +14,15 @@ import {
   knownDefectOf,
   stillThere,
 } from '../../../domain/prestart/knownDefects';
+import { describeFailure } from '../../../domain/prestart/records';
 import type { Defect } from '../../../domain/records/defect';
 import type { TemplateItem } from '../../../domain/records/template';
 import type { Checklist } from '../../../shared/components/checklist/useChecklist';
 import { useDraftPart, type DraftHandle } from '../../../shared/hooks/useDraft';
-import { useStored } from '../../../shared/hooks/useRuntime';
+import { usePorts, useStored } from '../../../shared/hooks/useRuntime';
+import { useRoutes } from '../../../shared/routes';
+
+const GROWN_MS = 80;
 
 export type PrestartItemProps = {
   handle: DraftHandle<PrestartDraft>;
@@ -39,6 +43,8 @@ type PrestartItemViewModel = {
   /** Changes the answer, and moves on if that completes it. */
   settle(patch?: PrestartDraftAnswer): void;
   confirmKnown(): void;
+  /** Raises a failed critical item without finishing the checklist. */
+  reportNow(): void;
 };
 
 export function usePrestartItemViewModel({
@@ -48,6 +54,8 @@ export function usePrestartItemViewModel({
   item,
   index,
 }: PrestartItemProps): PrestartItemViewModel {
+  const { clock } = usePorts();
+  const routes = useRoutes();
   const answer = useDraftPart(handle, draft => draft.answers[index]) ?? {};
   const failed = answer.result === 'fail';
   const known = useStored(state =>
@@ -66,9 +74,12 @@ export function usePrestartItemViewModel({
   function settle(patch?: PrestartDraftAnswer): void {
     if (patch) change(patch);
     const draft = handle.current();
-    // A new Fail stays in view, for its comment and photo.
-    const lingers = patch?.result === 'fail' && !patch.repeatOf;
-    if (draft && !lingers && !gapIn(draft, index)) checklist.showNext(index);
+    if (patch?.result === 'fail' && !patch.repeatOf) {
+      // Once the card has grown, its comment and photo button come into view.
+      clock.after(GROWN_MS, () => checklist.showItem(index));
+    } else if (draft && !gapIn(draft, index)) {
+      checklist.showNext(index);
+    }
   }
 
   return {
@@ -84,6 +95,15 @@ export function usePrestartItemViewModel({
     known,
     change,
     settle,
+    reportNow: () =>
+      routes.navigate('RaiseDefect', {
+        origin: { assetId, sourceItemId: item.id },
+        offered: describeFailure({
+          text: item.text,
+          comment: answer.comment?.trim() || 'Failed',
+        }),
+        severity: 'critical',
+      }),
     confirmKnown: () => known && settle(stillThere(item, known, answer)),
   };
 }

@@ -1,18 +1,14 @@
 import { useEffect, useRef, useState } from 'react';
 
+import { isLateEdit } from '../../../data/commands/drafts';
 import {
   readLowSmuReason,
+  startDoubt,
   submitPrestart,
+  type StartDoubt,
 } from '../../../data/commands/prestarts';
-import { outbox } from '../../../data/queue/outbox';
-import {
-  selectAsset,
-  selectIsLocked,
-  selectLastSmu,
-} from '../../../data/selectors/assets';
+import { selectIsLocked } from '../../../data/selectors/assets';
 import { selectOpenShift } from '../../../data/selectors/shifts';
-import { rowOf } from '../../../data/store/rows';
-import { doubtAboutStart, type LastSmu } from '../../../domain/assets/smu';
 import type { PrestartDraft } from '../../../domain/drafts';
 import { readSmu } from '../../../domain/input/numbers';
 import {
@@ -32,8 +28,7 @@ import { overHome, useRoutes } from '../../../shared/routes';
 /** How long Submit waits to hear of a new lock before going by the phone's. */
 const LOCK_CHECK_MS = 1500;
 
-export type Question =
-  { about: 'low' | 'high'; smu: number; last: LastSmu } | Concern;
+export type Question = StartDoubt | Concern;
 
 type SubmitViewModel = Omit<Action, 'run'> & {
   /** Whether Submit has been tapped, so that gaps are pointed out. */
@@ -63,24 +58,6 @@ export function useSubmitViewModel(
     });
   }, [desk]);
 
-  function questionsOn(
-    draft: PrestartDraft,
-    smu: number,
-    now: number,
-  ): Question[] {
-    const state = desk.getState();
-    const asset = selectAsset(state, draft.assetId);
-    const unchanged =
-      rowOf(state, outbox.prestart, draft.id)?.record.startSmu === smu;
-    const last =
-      asset && !unchanged ? selectLastSmu(state, asset, now) : undefined;
-    const doubt = last && doubtAboutStart(smu, last, now);
-    return [
-      ...(doubt ? [{ about: doubt, smu, last }] : []),
-      ...concernsIn(draft),
-    ];
-  }
-
   async function askOrSave(
     { id, assetId, revising }: PrestartDraft,
     left: Question[],
@@ -90,6 +67,7 @@ export function useSubmitViewModel(
     await desk
       .remote(LOCK_CHECK_MS, () => desk.sync.refresh(['locks']))
       .catch(() => undefined);
+    const late = isLateEdit(desk.getState(), handle.current());
     await submitPrestart(
       desk,
       handle.key,
@@ -108,7 +86,11 @@ export function useSubmitViewModel(
         }),
       );
     } else {
-      toast('Prestart saved on this phone');
+      toast(
+        late
+          ? 'The prestart had already gone. Only new fails were sent, as defects.'
+          : 'Prestart saved on this phone',
+      );
       routes.goBack();
     }
   }
@@ -130,7 +112,11 @@ export function useSubmitViewModel(
         ) {
           return checklist.showNext();
         }
-        await askOrSave(draft, questionsOn(draft, smu, now));
+        const doubt = startDoubt(desk.getState(), draft, smu, now);
+        await askOrSave(draft, [
+          ...(doubt ? [doubt] : []),
+          ...concernsIn(draft),
+        ]);
       }),
     confirm: () =>
       run(async () => {

@@ -1,14 +1,10 @@
 import type { ReactElement } from 'react';
 import { shallowEqual } from 'react-redux';
 
-import { countByKind, describeQueued } from '../../../data/queue/describe';
-import { blockersOf, type Item } from '../../../data/queue/outbox';
+import { describeQueued, waitOf } from '../../../data/queue/describe';
+import type { Item } from '../../../data/queue/outbox';
 import { canDelete, canEdit } from '../../../data/queue/withdrawal';
-import { selectRoles } from '../../../data/selectors/session';
 import { selectSyncState } from '../../../data/selectors/sync';
-import type { State } from '../../../data/store/state';
-import type { LinkState } from '../../../data/store/status';
-import { rolesAllow } from '../../../data/sync/recordKinds';
 import { LinkButton } from '../../../shared/components/buttons/LinkButton';
 import { Pill } from '../../../shared/components/feedback/Pill';
 import { FieldProblem } from '../../../shared/components/forms/Labelled';
@@ -18,24 +14,6 @@ import { SYNC_LOOKS } from '../../../shared/components/records/statuses';
 import { Txt } from '../../../shared/components/typography/Txt';
 import { useStored } from '../../../shared/hooks/useRuntime';
 import type { ItemActions } from '../viewmodels/useQueueViewModel';
-
-const WAITS: Record<LinkState, string> = {
-  checking: 'signal',
-  down: 'signal',
-  signIn: 'you to sign in again',
-  inactive: 'your account to be active',
-  up: 'its turn',
-};
-
-function waitOf(state: State, item: Item): string {
-  const { link } = state.status;
-  const blockers = countByKind(blockersOf(state, item));
-  if (blockers.length) return blockers.join(' and ');
-  if (link !== 'up') return WAITS[link];
-  if (!rolesAllow(selectRoles(state), item))
-    return 'your role to be given back';
-  return item.attempts ? 'its next try' : WAITS.up;
-}
 
 type Props = { item: Item; actions: ItemActions };
 

@@ -1,12 +1,12 @@
 import { useState, type ReactElement } from 'react';
 
+import { chooseTheme } from '../../../data/commands/preferences';
 import {
   selectRoles,
   selectSession,
   selectThemeChoice,
 } from '../../../data/selectors/session';
-import { ONLY, put } from '../../../data/store/table';
-import { tables, type ThemeChoice } from '../../../data/tables';
+import type { ThemeChoice } from '../../../data/tables';
 import { ROLE_WORDS } from '../../../domain/wording';
 import { BigButton } from '../../../shared/components/buttons/BigButton';
 import { NavRow } from '../../../shared/components/buttons/NavRow';
@@ -77,9 +77,7 @@ export function SettingsScreen({
           label="Theme"
           words={THEMES}
           value={theme}
-          onChange={choice =>
-            run(() => phone.save(() => [put(tables.theme, ONLY, choice)]))
-          }
+          onChange={choice => run(() => chooseTheme(phone, choice))}
         />
       </Panel>
       <Panel title="What Goline collects">

@@ -12,6 +12,7 @@ import { Panel } from '../../../shared/components/layout/Panel';
 import { PhotoField } from '../../../shared/components/photos/PhotoField';
 import { DefectRows } from '../../../shared/components/records/DefectRows';
 import { useDraftPart, type DraftHandle } from '../../../shared/hooks/useDraft';
+import { usePorts } from '../../../shared/hooks/useRuntime';
 
 type Props = {
   handle: DraftHandle<SheetDraft>;
@@ -29,6 +30,7 @@ export function WrapUp({
   showGaps,
   onLogDefect,
 }: Props): ReactElement | null {
+  const { clock } = usePorts();
   const part = useDraftPart(handle, ({ smu, notes, photos }) => ({
     smu,
     notes,
@@ -63,7 +65,7 @@ export function WrapUp({
         assetId={assetId}
         label="SMU (optional)"
         value={part.smu}
-        onChange={smu => handle.change({ smu })}
+        onChange={smu => handle.change({ smu, smuTakenAt: clock.now() })}
         problem={showGaps && problems?.smu}
       />
       <DiscardDraft onDiscard={handle.discard} />

@@ -1,6 +1,10 @@
 import type { ReactElement } from 'react';
 
+import { readSmu } from '../../../domain/input/numbers';
+import { saySmu } from '../../../domain/wording';
 import { BigButton } from '../../../shared/components/buttons/BigButton';
+import { Callout } from '../../../shared/components/feedback/Callout';
+import { SmuDoubt } from '../../../shared/components/forms/MeterPanel';
 import { OpeningPage } from '../../../shared/components/forms/OpeningPage';
 import { Facts } from '../../../shared/components/layout/Facts';
 import { Page } from '../../../shared/components/layout/Page';
@@ -13,10 +17,20 @@ import { useSheetReviewViewModel } from '../viewmodels/useSheetReviewViewModel';
 
 export function SheetReviewScreen({
   route,
+  navigation,
 }: ScreenProps<'SheetReview'>): ReactElement {
-  const { draft, skipped, outside, defects, busy, problem, complete } =
-    useSheetReviewViewModel(route.params.draftKey);
+  const {
+    draft,
+    skipped,
+    outside,
+    defects,
+    unraised,
+    busy,
+    problem,
+    complete,
+  } = useSheetReviewViewModel(route.params.draftKey);
   if (!draft) return <OpeningPage title="Review" />;
+  const { value: smu } = readSmu(draft.smu);
   const total = draft.answers.length;
 
   return (
@@ -33,6 +47,20 @@ export function SheetReviewScreen({
         />
       }
     >
+      {unraised.map(([draftKey, { description }]) => (
+        <Callout
+          key={draftKey}
+          tone="warn"
+          title="A defect was begun but not saved"
+          message={description}
+        >
+          <BigButton
+            look="plain"
+            label="Finish the defect"
+            onPress={() => navigation.navigate('RaiseDefect', { draftKey })}
+          />
+        </Callout>
+      ))}
       <Panel title="This sheet">
         <Facts
           facts={{
@@ -40,9 +68,11 @@ export function SheetReviewScreen({
             'Out of range': total > 0 && String(outside.length),
             Defects: String(defects.length),
             Photos: String(draft.photos.length),
+            SMU: smu !== undefined && saySmu(smu),
             Notes: draft.notes.trim(),
           }}
         />
+        <SmuDoubt assetId={draft.assetId} typed={draft.smu} />
         <Txt ink="soft">
           Once the office has the sheet, it cannot be changed.
         </Txt>

@@ -1,16 +1,18 @@
 import { useState } from 'react';
 
+import { isLateEdit } from '../../../data/commands/drafts';
 import { completeSheet } from '../../../data/commands/sheets';
-import { rowOf } from '../../../data/store/rows';
+import { holdsWork } from '../../../data/selectors/drafts';
+import { rowOf, tableOf } from '../../../data/store/rows';
 import { drafts } from '../../../data/tables';
 import { outOfRange } from '../../../domain/checklist';
-import type { SheetDraft } from '../../../domain/drafts';
+import type { DefectDraft, SheetDraft } from '../../../domain/drafts';
 import { answersOfSheet, isSkipped } from '../../../domain/jobs/sheet';
 import type { Defect } from '../../../domain/records/defect';
 import type { SheetAnswer } from '../../../domain/records/serviceSheet';
 import { useToast } from '../../../shared/components/feedback/Toast';
 import { useAction, type Action } from '../../../shared/hooks/useAction';
-import { useDesk } from '../../../shared/hooks/useRuntime';
+import { useDesk, useStored } from '../../../shared/hooks/useRuntime';
 import { useRoutes } from '../../../shared/routes';
 import { useDefectsOfSheet } from './useSheetViewModel';
 
@@ -19,6 +21,8 @@ type SheetReviewViewModel = Omit<Action, 'run'> & {
   skipped: SheetAnswer[];
   outside: SheetAnswer[];
   defects: Defect[];
+  /** Defect drafts begun from this sheet, each after its key. */
+  unraised: [string, DefectDraft][];
   complete(): void;
 };
 
@@ -40,10 +44,20 @@ export function useSheetReviewViewModel(
     skipped: answers.filter(isSkipped),
     outside: answers.filter(answer => outOfRange(answer.value, answer)),
     defects: useDefectsOfSheet(draft?.id),
+    unraised: [...useStored(state => tableOf(state, drafts.defect))].filter(
+      ([key, each]) =>
+        each.sheetId === draft?.id &&
+        holdsWork({ kind: 'defect', key, draft: each }),
+    ),
     complete: () =>
       run(async () => {
+        const late = isLateEdit(desk.getState(), draft);
         await completeSheet(desk, draftKey);
-        toast('Task done. Sheet saved on this phone.');
+        toast(
+          late
+            ? 'The first had already gone, so this goes as a second sheet.'
+            : 'Task done. Sheet saved on this phone.',
+        );
         routes.pop(2);
       }),
   };

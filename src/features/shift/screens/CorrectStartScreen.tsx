@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { LIMITS } from '../../../domain/limits';
 import { saySmu } from '../../../domain/wording';
 import { BigButton } from '../../../shared/components/buttons/BigButton';
+import { Prompt } from '../../../shared/components/feedback/Prompt';
 import { NumberBox } from '../../../shared/components/forms/NumberBox';
 import { QuickWords } from '../../../shared/components/forms/QuickWords';
 import { TextBox } from '../../../shared/components/forms/TextBox';
@@ -15,7 +16,7 @@ import { useCorrectStartViewModel } from '../viewmodels/useCorrectStartViewModel
 const REASONS = ['Mistyped', 'Misread the meter', 'Meter replaced'];
 
 export function CorrectStartScreen(): ReactElement {
-  const { open, smu, reason, busy, problem, submit } =
+  const { open, smu, reason, busy, problem, query, submit, cancel } =
     useCorrectStartViewModel();
   return open ? (
     <Page
@@ -41,6 +42,15 @@ export function CorrectStartScreen(): ReactElement {
         />
         <TextBox label="Reason" max={LIMITS.note} {...reason} />
       </Panel>
+      {!!query && (
+        <Prompt
+          title="Is that SMU right?"
+          message={query}
+          confirm={{ label: 'Yes, the meter says so', onPress: submit }}
+          cancelLabel="Go back"
+          onCancel={cancel}
+        />
+      )}
     </Page>
   ) : (
     <NoShift />

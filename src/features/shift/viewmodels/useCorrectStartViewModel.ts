@@ -4,7 +4,9 @@ import {
   correctShiftStart,
   readCorrectionReason,
 } from '../../../data/commands/shifts';
+import { LIKELY_TYPO_HOURS, smuDifference } from '../../../domain/assets/smu';
 import { readSmu } from '../../../domain/input/numbers';
+import { saySmu } from '../../../domain/wording';
 import { useToast } from '../../../shared/components/feedback/Toast';
 import type { FieldState } from '../../../shared/components/forms/TextBox';
 import { useAction, type Action } from '../../../shared/hooks/useAction';
@@ -16,7 +18,10 @@ type CorrectStartViewModel = Omit<Action, 'run'> & {
   open?: OpenShift;
   smu: FieldState;
   reason: FieldState;
+  /** The question that a large jump up is met with. */
+  query?: string;
   submit(): void;
+  cancel(): void;
 };
 
 export function useCorrectStartViewModel(): CorrectStartViewModel {
@@ -28,7 +33,8 @@ export function useCorrectStartViewModel(): CorrectStartViewModel {
   const [smu, setSmu] = useState('');
   const [reason, setReason] = useState('');
   const [tried, setTried] = useState(false);
-  const smuProblem = readSmu(smu).problem;
+  const [query, setQuery] = useState<string>();
+  const { value, problem: smuProblem } = readSmu(smu);
   const reasonProblem = readCorrectionReason(reason).problem;
 
   return {
@@ -40,9 +46,18 @@ export function useCorrectStartViewModel(): CorrectStartViewModel {
       onChange: setReason,
       problem: tried && reasonProblem,
     },
+    query,
+    cancel: () => setQuery(undefined),
     submit() {
       setTried(true);
-      if (!open || smuProblem || reasonProblem) return;
+      if (!open || value === undefined || reasonProblem) return;
+      const jump = smuDifference(open.shift.startSmu, value);
+      if (jump > LIKELY_TYPO_HOURS && !query) {
+        return setQuery(
+          `${saySmu(value)} is ${saySmu(jump)} above what was entered before.`,
+        );
+      }
+      setQuery(undefined);
       run(async () => {
         await correctShiftStart(desk, open.shift.id, { smu, reason });
         toast('Start SMU corrected');

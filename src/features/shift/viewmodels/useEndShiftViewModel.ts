@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import { endShift } from '../../../data/commands/shifts';
 import { smuDifference } from '../../../domain/assets/smu';
+import { readSmu } from '../../../domain/input/numbers';
 import type { Shift } from '../../../domain/records/shift';
 import {
   elapsedOf,
@@ -47,9 +48,17 @@ export function useEndShiftViewModel(
       ? undefined
       : saySmu(smuDifference(shift.startSmu, finish.value));
 
+  // A reading with as many digits as the start is no longer half typed.
+  const looksWhole =
+    (readSmu(smu).value ?? -1) >= 10 ** Math.floor(Math.log10(shift.startSmu));
+
   return {
     ...action,
-    smu: { value: smu, onChange: setSmu, problem: tried && finish?.problem },
+    smu: {
+      value: smu,
+      onChange: setSmu,
+      problem: (tried || looksWhole) && finish?.problem,
+    },
     hours:
       elapsedOf(shift, now) === null
         ? { value: hours, onChange: setHours, problem: tried && end.problem }

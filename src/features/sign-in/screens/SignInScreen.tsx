@@ -67,6 +67,7 @@ export function SignInScreen(): ReactElement {
         onSubmitEditing={model.submit}
         trailing={
           <Tap
+            keepsKeyboard
             aria-label={hidden ? 'Show password' : 'Hide password'}
             onPress={() => setHidden(!hidden)}
             style={styles.eye}

@@ -12,6 +12,7 @@ type Props = {
   /** For a gradient header or a camera view. */
   onFill?: boolean;
   large?: boolean;
+  repeats?: boolean;
   /** A word under an icon that does not explain itself. */
   caption?: string;
 };
@@ -23,12 +24,14 @@ export function SquareButton({
   onFill,
   large,
   caption,
+  repeats,
 }: Props): ReactElement {
   const styles = useStyles();
   return (
     <Tap
       aria-label={label}
       onPress={onPress}
+      repeats={repeats}
       style={[styles.square, onFill && styles.glass, large && styles.large]}
     >
       <Glyph

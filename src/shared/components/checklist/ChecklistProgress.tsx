@@ -50,6 +50,7 @@ export function ChecklistProgress({
         label="Next unanswered"
         icon="chevron-double-down"
         caption="Next"
+        repeats
         onPress={onNext}
       />
       {jumping && (

@@ -37,12 +37,17 @@ export function useChecklist<Row>(
       ...section.indexes.map(index => ({ index })),
     ]);
     const showEnd = (): void => list.current?.scrollToEnd({ animated: true });
-    const showItem = (index: number, animated = true): void =>
+    function showItem(item: number, animated = true): void {
+      const index = rows.findIndex(row => 'index' in row && row.index === item);
+      const tall =
+        (list.current?.getLayout(index)?.height ?? 0) >
+        (list.current?.getWindowSize().height ?? 0);
       void list.current?.scrollToIndex({
-        index: rows.findIndex(row => 'index' in row && row.index === index),
-        viewPosition: 0.5,
+        index,
+        viewPosition: tall ? 0 : 0.5,
         animated,
       });
+    }
 
     return {
       rows,

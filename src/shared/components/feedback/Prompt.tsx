@@ -5,6 +5,7 @@ import Dialog from 'react-native-dialog';
 import { useKeyboardHeight } from '../../hooks/useKeyboardHeight';
 import { corner, space, themedStyles } from '../../theme';
 import { BigButton, type BigButtonProps } from '../buttons/BigButton';
+import { Pile } from '../layout/Stacks';
 import { Txt } from '../typography/Txt';
 import { ProblemCallout } from './Callout';
 
@@ -55,10 +56,12 @@ export function Prompt({
         </Txt>
         {!!message && <Txt>{message}</Txt>}
         {children}
+      </ScrollView>
+      <Pile gap="sm" style={styles.buttons}>
         <ProblemCallout problem={problem} />
         {confirm && <BigButton {...confirm} />}
         <BigButton look="plain" label={cancelLabel} onPress={onCancel} />
-      </ScrollView>
+      </Pile>
     </Dialog.Container>
   );
 }
@@ -75,5 +78,6 @@ const useStyles = themedStyles(palette => ({
   },
   ground: { backgroundColor: palette.surface },
   unusedHeader: { margin: 0 },
-  content: { padding: space.xl, gap: space.md },
+  content: { padding: space.xl, paddingBottom: 0, gap: space.md },
+  buttons: { padding: space.xl, paddingTop: space.md },
 }));

@@ -1,6 +1,6 @@
 import { Picker } from '@react-native-picker/picker';
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useState, type ReactElement } from 'react';
+import { Platform, View } from 'react-native';
 
 import {
   corner,
@@ -10,6 +10,11 @@ import {
   typeface,
   usePalette,
 } from '../../theme';
+import { Tap } from '../buttons/Tap';
+import { Prompt } from '../feedback/Prompt';
+import { Line } from '../layout/Stacks';
+import { Glyph } from '../typography/Glyph';
+import { Txt } from '../typography/Txt';
 import { Labelled } from './Labelled';
 
 type Props<Value> = {
@@ -33,24 +38,53 @@ export function Chooser<Value extends string>({
 }: Props<Value>): ReactElement {
   const styles = useStyles();
   const palette = usePalette();
+  const [open, setOpen] = useState(false);
+  const picker = (
+    <Picker<Value | ''>
+      accessibilityLabel={label}
+      prompt={label}
+      selectedValue={value ?? ''}
+      onValueChange={picked => onChange(picked || undefined)}
+      dropdownIconColor={palette.text}
+      style={styles.picker}
+      itemStyle={styles.wheelItem}
+    >
+      <Picker.Item value="" label={none} />
+      {options.map(option => (
+        <Picker.Item key={option.value} {...option} />
+      ))}
+    </Picker>
+  );
+  const shown = options.find(option => option.value === value)?.label ?? none;
+
   return (
     <Labelled label={label} problem={problem}>
       <View style={[styles.box, !!problem && styles.wrong]}>
-        <Picker<Value | ''>
-          accessibilityLabel={label}
-          prompt={label}
-          selectedValue={value ?? ''}
-          onValueChange={picked => onChange(picked || undefined)}
-          dropdownIconColor={palette.text}
-          style={styles.picker}
-          itemStyle={styles.wheelItem}
-        >
-          <Picker.Item value="" label={none} />
-          {options.map(option => (
-            <Picker.Item key={option.value} {...option} />
-          ))}
-        </Picker>
+        {/* Left in the form, iOS's wheel would turn as the page is scrolled. */}
+        {Platform.OS === 'ios' ? (
+          <Tap
+            aria-label={`${label}: ${shown}`}
+            onPress={() => setOpen(true)}
+            style={styles.row}
+          >
+            <Line spread>
+              <Txt>{shown}</Txt>
+              <Glyph name="unfold-more-horizontal" ink="soft" />
+            </Line>
+          </Tap>
+        ) : (
+          picker
+        )}
       </View>
+      {open && (
+        <Prompt
+          title={label}
+          cancelLabel="Done"
+          onCancel={() => setOpen(false)}
+        >
+          {picker}
+        </Prompt>
+      )}
     </Labelled>
   );
 }
@@ -64,6 +98,7 @@ const useStyles = themedStyles(palette => ({
     backgroundColor: palette.page,
     overflow: 'hidden',
   },
+  row: { minHeight: touch.glove, paddingHorizontal: space.xs },
   wrong: { borderColor: palette.tones.bad.text },
   picker: {
     ...typeface.body,
@@ -72,5 +107,5 @@ const useStyles = themedStyles(palette => ({
     color: palette.text,
     backgroundColor: palette.page,
   },
-  wheelItem: { ...typeface.heading, height: 132, color: palette.text },
+  wheelItem: { ...typeface.heading, color: palette.text },
 }));

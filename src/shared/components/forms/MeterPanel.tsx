@@ -11,15 +11,35 @@ import { Txt } from '../typography/Txt';
 import { NumberBox } from './NumberBox';
 import type { FieldState } from './TextBox';
 
+/** Shows only for a reading that does not follow from the last one. */
+export function SmuDoubt({
+  assetId,
+  typed,
+}: {
+  assetId: string;
+  typed: string;
+}): ReactElement | null {
+  const { clock } = usePorts();
+  const last = useLastSmu(assetId);
+  const { value } = readSmu(typed);
+  const doubt =
+    last && value !== undefined && doubtAboutStart(value, last, clock.now());
+  return doubt ? (
+    <Txt as="tag" ink="warn">
+      {doubt === 'low'
+        ? `The SMU is below the ${saySmu(last.floor)} on record. Check the meter.`
+        : 'The SMU is more than the machine could have run. Check the meter.'}
+    </Txt>
+  ) : null;
+}
+
 type Props = FieldState & { assetId: string; label: string };
 
 /** An SMU field, never prefilled, beside the last reading and the difference. */
 export function MeterPanel({ assetId, ...field }: Props): ReactElement {
-  const { clock } = usePorts();
   const last = useLastSmu(assetId);
   const { value } = readSmu(field.value);
   const known = last !== undefined && value !== undefined;
-  const doubt = known && doubtAboutStart(value, last, clock.now());
 
   return (
     <Panel title="Hour meter">
@@ -32,13 +52,7 @@ export function MeterPanel({ assetId, ...field }: Props): ReactElement {
         }}
       />
       <NumberBox large unit="h" {...field} />
-      {!!doubt && (
-        <Txt as="tag" ink="warn">
-          {doubt === 'low'
-            ? `Below the ${saySmu(last.floor)} on record. Check the meter.`
-            : 'More than the machine could have run. Check the meter.'}
-        </Txt>
-      )}
+      <SmuDoubt assetId={assetId} typed={field.value} />
     </Panel>
   );
 }

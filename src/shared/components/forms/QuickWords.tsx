@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { Chip } from '../buttons/Chip';
-import { Line } from '../layout/Stacks';
+import { Chip, ChipRail } from '../buttons/Chip';
 
 type Props = {
   words: readonly string[];
@@ -16,10 +15,10 @@ export function QuickWords({ words, text, onChange }: Props): ReactElement {
     onChange(text.trim() ? `${text.trim()}, ${word.toLowerCase()}` : word);
   }
   return (
-    <Line wrap>
+    <ChipRail>
       {words.map(word => (
         <Chip key={word} label={word} onPress={() => add(word)} />
       ))}
-    </Line>
+    </ChipRail>
   );
 }

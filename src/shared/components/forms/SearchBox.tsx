@@ -35,6 +35,7 @@ export function SearchBox({
       trailing={
         !!value && (
           <Tap
+            keepsKeyboard
             aria-label="Clear search"
             onPress={() => onChange('')}
             style={styles.clear}

@@ -12,6 +12,7 @@ import {
 import { StyleSheet, View } from 'react-native';
 
 import { space } from '../../theme';
+import { FormScroller } from './FormScroller';
 import { Pile } from './Stacks';
 
 type Props<Row> = Pick<
@@ -44,7 +45,7 @@ export function LongList<Row>({
     <FlashList
       {...list}
       renderItem={renderItem}
-      keyboardShouldPersistTaps="handled"
+      renderScrollComponent={FormScroller}
       maintainVisibleContentPosition={FROM_THE_TOP}
       ListHeaderComponent={top ? <Pile style={styles.row}>{top}</Pile> : null}
       ListFooterComponent={

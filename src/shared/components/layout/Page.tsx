@@ -1,8 +1,14 @@
-import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import {
+  useEffect,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import {
   KeyboardAvoidingView,
   RefreshControl,
-  ScrollView,
+  type ScrollView,
   StatusBar,
   View,
 } from 'react-native';
@@ -10,16 +16,17 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAction } from '../../hooks/useAction';
 import { useStored } from '../../hooks/useRuntime';
-import { space, themedStyles, usePalette } from '../../theme';
+import { space, themedStyles, touch, usePalette } from '../../theme';
 import { ProblemCallout } from '../feedback/Callout';
 import { Toast } from '../feedback/Toast';
+import { FormScroller } from './FormScroller';
 import { PageHeader, type HeaderProps } from './PageHeader';
 import { Pile } from './Stacks';
 
 type Props = HeaderProps & {
   /** Stays in view under the title. */
   tools?: ReactNode;
-  /** Sits inside the header, which then scrolls away with the page. */
+  /** Sits inside the header, and scrolls away, leaving the title. */
   summary?: ReactNode;
   /** The main buttons, kept in thumb reach and above the keyboard. */
   footer?: ReactNode;
@@ -60,6 +67,7 @@ export function Page({
     </PageHeader>
   );
   const { ground } = heading;
+  const [pastTitle, setPastTitle] = useState(false);
   const scroller = useRef<ScrollView>(null);
   useEffect(() => {
     if (showTopWhen) scroller.current?.scrollTo({ y: 0 });
@@ -87,9 +95,14 @@ export function Page({
         {list ? (
           children
         ) : (
-          <ScrollView
+          <FormScroller
             ref={scroller}
-            keyboardShouldPersistTaps="handled"
+            onScroll={event =>
+              setPastTitle(
+                Boolean(summary) &&
+                  event.nativeEvent.contentOffset.y > 2 * touch.glove,
+              )
+            }
             refreshControl={
               onPull && (
                 <RefreshControl
@@ -103,7 +116,12 @@ export function Page({
             <Pile gap="lg" style={styles.body}>
               {children}
             </Pile>
-          </ScrollView>
+          </FormScroller>
+        )}
+        {pastTitle && !heading.first && (
+          <View style={styles.pinned}>
+            <PageHeader {...heading} scrolls={false} />
+          </View>
         )}
         <Toast />
       </View>
@@ -121,6 +139,7 @@ export function Page({
 
 const useStyles = themedStyles(palette => ({
   page: { flex: 1, backgroundColor: palette.page },
+  pinned: { position: 'absolute', top: 0, left: 0, right: 0 },
   body: { padding: space.lg },
   foot: {
     borderTopWidth: 1,

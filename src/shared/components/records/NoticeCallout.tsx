@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { drop } from '../../../data/store/table';
-import { tables, type Notice } from '../../../data/tables';
+import { dismissNotice } from '../../../data/commands/preferences';
+import type { Notice } from '../../../data/tables';
 import { useAction } from '../../hooks/useAction';
 import { useDesk } from '../../hooks/useRuntime';
 import { LinkButton } from '../buttons/LinkButton';
@@ -16,9 +16,7 @@ export function NoticeCallout({ notice }: { notice: Notice }): ReactElement {
       <LinkButton
         ink="warn"
         label="Dismiss"
-        onPress={() =>
-          run(() => desk.save(() => [drop(tables.notices, notice.id)]))
-        }
+        onPress={() => run(() => dismissNotice(desk, notice.id))}
       />
     </Callout>
   );

@@ -1,42 +1,19 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
-import {
-  selectTimer,
-  startTimer,
-  stopTimer,
-} from '../../../data/commands/time';
-import { latestStop, stopProblem } from '../../../domain/jobs/timeLog';
-import { sayMoment } from '../../../domain/wording';
-import { useAction } from '../../hooks/useAction';
-import { useDesk, useStored } from '../../hooks/useRuntime';
+import { latestStop, minutesOf } from '../../../domain/jobs/timeLog';
+import { sayMinutes, sayMoment } from '../../../domain/wording';
+import { useTimerToggle } from '../../hooks/useTimerToggle';
 import { BigButton } from '../buttons/BigButton';
-import { ProblemCallout } from '../feedback/Callout';
 import { Prompt } from '../feedback/Prompt';
 import { MomentField } from '../forms/MomentField';
+import { Facts } from '../layout/Facts';
 
 /** Starts or stops a job's timer, asking when work stopped if the clock cannot say. */
 export function TimerButton({ jobId }: { jobId: string }): ReactElement {
-  const desk = useDesk();
-  const timer = useStored(selectTimer);
-  const { run, problem } = useAction();
-  const [stoppedAt, setStoppedAt] = useState<number>();
-  const running = timer?.jobId === jobId;
-  const asking = timer && stoppedAt !== undefined;
-
-  const toggle = (): void =>
-    run(async () => {
-      if (timer && !asking && stopProblem(timer, desk.ports.clock.now())) {
-        return setStoppedAt(timer.startAt);
-      }
-      await (running
-        ? stopTimer(desk, stoppedAt)
-        : startTimer(desk, jobId, stoppedAt));
-      setStoppedAt(undefined);
-    });
-
+  const { running, problem, asking, stoppedAt, setStoppedAt, toggle, cancel } =
+    useTimerToggle(jobId);
   return (
     <>
-      <ProblemCallout problem={asking ? undefined : problem} />
       <BigButton
         grow
         look={running ? 'plain' : 'main'}
@@ -44,19 +21,37 @@ export function TimerButton({ jobId }: { jobId: string }): ReactElement {
         label={running ? 'Stop timer' : 'Start timer'}
         onPress={toggle}
       />
+      {!!problem && !asking && (
+        <Prompt
+          title="Timer"
+          problem={problem}
+          cancelLabel="Close"
+          onCancel={cancel}
+        />
+      )}
       {asking && (
         <Prompt
           title="When did work stop?"
-          message={`The timer was started ${sayMoment(timer.startAt)}. It has run past 12 hours, or the phone’s clock has changed.`}
+          message={`The timer was started ${sayMoment(asking.startAt)}. It has run past 12 hours, or the phone’s clock has changed.`}
           problem={problem}
           confirm={{ label: 'Save time', onPress: toggle }}
-          onCancel={() => setStoppedAt(undefined)}
+          onCancel={cancel}
         >
           <MomentField
             label="Work stopped"
-            value={stoppedAt}
-            latest={latestStop(timer)}
+            value={stoppedAt ?? asking.startAt}
+            latest={latestStop(asking)}
             onChange={setStoppedAt}
+          />
+          <Facts
+            facts={{
+              Length:
+                stoppedAt === undefined
+                  ? '–'
+                  : sayMinutes(
+                      Math.max(0, minutesOf({ ...asking, endAt: stoppedAt })),
+                    ),
+            }}
           />
         </Prompt>
       )}
