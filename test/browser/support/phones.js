@@ -116,11 +116,12 @@ export const test = base.extend({
   operator: async ({ company }, use) => use(await company.hire(['operator'])),
   fitter: async ({ company }, use) => use(await company.hire(['fitter'])),
 
-  /** Any error that the app leaves uncaught fails the test. */
+  /** A crashed screen or an uncaught error fails the test. */
   async phone({ page }, use) {
     const phone = Object.assign(new Phone(page), { errors: [] });
     page.on('pageerror', error => phone.errors.push(error.message));
     await use(phone);
+    expect(await page.getByText('Something went wrong').count()).toBe(0);
     expect(phone.errors).toEqual([]);
   },
 

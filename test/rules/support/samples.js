@@ -54,6 +54,7 @@ const PHONE_FIELDS = {
     templateVersion: 2,
     notes: 'Ran up, no leaks',
     smu: 5008.4,
+    smuTakenAt: EVENING,
     photoIds: [],
   },
   timeEntries: {

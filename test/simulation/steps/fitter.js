@@ -78,8 +78,18 @@ async function doSheet(scene) {
   await answerSheet(scene, key, Boolean(task.templateId));
 }
 
+function oweTimer({ world, user }, fields) {
+  world.ledger.owe('timeEntries', {
+    ...user.timer,
+    userId: user.uid,
+    source: 'timer',
+    ...fields,
+  });
+  user.timer = undefined;
+}
+
 async function markProgress(scene) {
-  const { world, handset, dice } = scene;
+  const { world, handset, phone, user, dice } = scene;
   const job = anyJob(scene);
   if (!job) return;
   const progress = dice.pick([
@@ -93,12 +103,21 @@ async function markProgress(scene) {
   ]);
   await handset.save(
     desk => setProgress(desk, job.id, progress),
-    before => noteProgress(world, before, job.id, progress),
+    before => {
+      noteProgress(world, before, job.id, progress);
+      const { timer } = user;
+      if (
+        progress.status === 'completed' &&
+        timer?.jobId === job.id &&
+        !stopProblem(timer, phone.now())
+      )
+        oweTimer(scene);
+    },
   );
 }
 
 async function switchTimer(scene) {
-  const { world, handset, phone, user, dice } = scene;
+  const { handset, phone, user, dice } = scene;
   const { timer } = user;
   const jobId = dice.chance(0.6) ? anyJob(scene)?.id : undefined;
   const stoppedAt =
@@ -107,14 +126,7 @@ async function switchTimer(scene) {
     desk =>
       jobId ? startTimer(desk, jobId, stoppedAt) : stopTimer(desk, stoppedAt),
     (_, changes) => {
-      if (timer) {
-        world.ledger.owe('timeEntries', {
-          ...timer,
-          userId: user.uid,
-          source: 'timer',
-          ...(stoppedAt && { minutes: 60 }),
-        });
-      }
+      if (timer) oweTimer(scene, stoppedAt && { minutes: 60 });
       user.timer = jobId && { ...changes.at(-1).row, jobId };
     },
   );

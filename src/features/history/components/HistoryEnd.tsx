@@ -29,7 +29,7 @@ function NothingStored({ model: { fetching } }: Props): ReactElement {
 }
 
 function Older({
-  model: { fetching, horizon, sifting, rows, showMore },
+  model: { fetching, horizon, sifting, rows },
 }: Props): ReactElement | null {
   if (!horizon) {
     return rows.length ? (
@@ -66,10 +66,7 @@ function Older({
       look="plain"
       label="Load older records"
       busy={fetching.paging}
-      onPress={() => {
-        showMore();
-        fetching.loadOlder();
-      }}
+      onPress={fetching.loadOlder}
     />
   ) : (
     <Callout

@@ -140,9 +140,8 @@ export function useHistoryViewModel(assetId: string): HistoryViewModel {
       [],
     ),
     showMore() {
-      if (!stored) return;
-      setPages(pages + 2);
-      if (!moreStored && horizon && !sifting && !cutOff) fetching.loadOlder();
+      if (moreStored) setPages(pages + 2);
+      else if (horizon && !sifting && !cutOff) fetching.loadOlder();
     },
   };
 }
