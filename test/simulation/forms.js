@@ -59,6 +59,7 @@ export async function fillIn(scene, table, key, typed, itemIds = []) {
 /** Returns their ids. */
 export function owePhotos({ world, user }, ownerId, photos) {
   for (const { id } of photos) {
+    if (world.ledger.get('photos', { id })?.standing === 'owed') continue;
     world.ledger.owe('photos', {
       id,
       ownerId,

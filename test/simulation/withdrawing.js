@@ -1,3 +1,4 @@
+import { isLateEdit } from '../../src/data/commands/drafts';
 import { selectQueue } from '../../src/data/queue/outbox';
 import { selectShifts } from '../../src/data/selectors/shifts';
 import { documentsOf } from '../../src/data/sync/recordKinds';
@@ -28,9 +29,15 @@ export const unsentParts = (state, id) =>
 
 /** An edit replaces a record's photos and defects, and mends its rejection. */
 export function withdrawEarlierVersion(world, before, draft) {
-  if (!draft.revising) return;
+  if (!draft.revising || isLateEdit(before, draft)) return;
   world.rejecting.delete(draft.id);
   unsentParts(before, draft.id)
     .filter(({ kind }) => kind === 'photo' || kind === 'defect')
     .forEach(item => withdraw(world, before, item));
 }
+
+/** An edit of a record that has left goes under an id of its own. */
+export const idOfSaved = (before, draft, kind, changes) =>
+  isLateEdit(before, draft)
+    ? changes.find(({ row }) => row?.kind === kind).id
+    : draft.id;

@@ -20,7 +20,12 @@ import { selectDrafts } from '../../../src/data/selectors/drafts';
 import { ONLY } from '../../../src/data/store/table';
 import { drafts, tables } from '../../../src/data/tables';
 import { fillIn, owePhotos, reopen } from '../forms';
-import { unsentParts, withdraw, withdrawEarlierVersion } from '../withdrawing';
+import {
+  idOfSaved,
+  unsentParts,
+  withdraw,
+  withdrawEarlierVersion,
+} from '../withdrawing';
 import { answerSheet, enterTime } from './fitter';
 import { answerPrestart } from './operator';
 
@@ -33,14 +38,15 @@ async function describeDefect(scene, key) {
   const draft = await fillIn(scene, drafts.defect, key, typed);
   await handset.save(
     desk => raiseDefect(desk, key),
-    before => {
+    (before, changes) => {
+      const id = idOfSaved(before, draft, 'defect', changes);
       withdrawEarlierVersion(world, before, draft);
       world.ledger.owe('defects', {
         ...typed,
-        id: draft.id,
+        id,
         assetId: draft.assetId,
         raisedBy: user.uid,
-        photoIds: owePhotos(scene, draft.id, draft.photos),
+        photoIds: owePhotos(scene, id, draft.photos),
       });
     },
   );
@@ -89,6 +95,8 @@ async function removeUnsent({ world, handset, phone, dice }) {
   await handset.save(
     desk => deleteUnsent(desk, item.record.id),
     before => {
+      if (item.kind === 'sheet')
+        world.jobs.get(item.record.jobId).uncertain = true;
       // The user is told that none of these will reach the office.
       for (const each of [item, ...unsentParts(before, item.record.id)]) {
         withdraw(world, before, { ...each, mayHaveLanded: false });

@@ -14,7 +14,7 @@ import { drafts } from '../../../src/data/tables';
 import { stopProblem } from '../../../src/domain/jobs/timeLog';
 import { HOUR, MINUTE } from '../../../src/domain/time';
 import { fillIn, owePhotos, reopen, sometimesReject } from '../forms';
-import { withdrawEarlierVersion } from '../withdrawing';
+import { idOfSaved, withdrawEarlierVersion } from '../withdrawing';
 
 const anyJob = ({ phone, dice }) =>
   dice.pick(
@@ -45,10 +45,11 @@ export async function answerSheet(scene, key, hasItems) {
     ? [{ checked: true }, { note }, { reading: String(value) }]
     : [];
   const draft = await fillIn(scene, drafts.sheet, key, { answers, notes });
-  const { id, jobId, taskId } = draft;
+  const { jobId, taskId } = draft;
   await handset.save(
     desk => completeSheet(desk, key),
     (before, changes) => {
+      const id = idOfSaved(before, draft, 'sheet', changes);
       withdrawEarlierVersion(world, before, draft);
       world.ledger.owe('serviceSheets', {
         id,

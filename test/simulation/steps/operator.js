@@ -1,3 +1,4 @@
+import { isLateEdit } from '../../../src/data/commands/drafts';
 import {
   beginPrestart,
   submitPrestart,
@@ -41,9 +42,11 @@ export async function answerPrestart(scene, key) {
     before => {
       withdrawEarlierVersion(world, before, draft);
       const whose = { assetId, userId: user.uid, startSmu };
+      const late = isLateEdit(before, draft);
       if (draft.revising) {
         const was = ledger.get('prestarts', draft).fields.startSmu;
-        if (was !== startSmu) noteOnShift(world, prestartId, { startSmu });
+        if (was !== startSmu && !late)
+          noteOnShift(world, prestartId, { startSmu });
       } else if (
         !failedIds.includes('brakes') &&
         !selectIsLocked(before, assetId)
@@ -69,7 +72,7 @@ export async function answerPrestart(scene, key) {
         if (ledger.get('defects', defect)?.standing !== 'owed')
           ledger.owe('defects', defect);
       }
-      ledger.owe('prestarts', { ...whose, id: prestartId, answers });
+      if (!late) ledger.owe('prestarts', { ...whose, id: prestartId, answers });
     },
   );
 }
