@@ -70,7 +70,7 @@ const table = <Row>(
   scope: Table<Row>['scope'],
   name: string,
   schema: z.ZodType<Row>,
-  options?: Pick<Table<Row>, 'early' | 'apart' | 'salvage'>,
+  options?: Pick<Table<Row>, 'early' | 'packed' | 'salvage'>,
 ): Table<Row> => ({ scope, name, schema, ...options });
 
 /** Everything stored but the outgoing queue, drafts and asset history. */
@@ -82,7 +82,7 @@ export const tables = {
   /** Users who signed out, until their history and photos are gone too. */
   leavers: table('phone', 'leavers', ownerSchema),
 
-  assets: table('company', 'assets', assetSchema, { apart: true }),
+  assets: table('company', 'assets', assetSchema, { packed: true }),
   templates: table('company', 'templates', templateSchema, EARLY),
   locks: table('company', 'locks', lockSchema, {
     early: true,

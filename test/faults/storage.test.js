@@ -1,3 +1,4 @@
+import { packOf } from '../../src/data/store/packs';
 import { beginDefect } from '../../src/data/commands/defects';
 import {
   beginPrestart,
@@ -175,7 +176,7 @@ describe('a corrupt row', () => {
 
   test('that held a machine counts once, and is downloaded again', async () => {
     const { phone } = await readyToSubmit();
-    tamper(phone, 'assets/dt12', truncated, 'goline-fleet');
+    tamper(phone, `assets/${packOf('dt12')}`, truncated, 'goline-fleet');
     await phone.restart();
     expect(phone.state().status.damagedRows).toBe(1);
     await phone.setSignal(true);

@@ -36,9 +36,6 @@ async function reloadAssets(workspace: Workspace): Promise<void> {
   const docs = new Map([...paged, ...changed].map(doc => [doc.id, doc]));
 
   const { rows, unreadable } = sortOut(tables.assets, [...docs.values()]);
-  // Storage splits a very large write. Oldest first, one that is cut short
-  // leaves the cursor behind all that is missing.
-  rows.sort((a, b) => a.updatedAt - b.updatedAt);
   await workspace.save(state =>
     mirror(state, tables.assets, rows, row => row.id),
   );

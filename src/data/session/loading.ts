@@ -4,6 +4,7 @@ import { OUTBOX_TABLES } from '../queue/outbox';
 import { selectDrafts } from '../selectors/drafts';
 import { readTables, type Disk, type Loaded } from '../store/disk';
 import { tablePrefix, type Owner } from '../store/keys';
+import { packOf } from '../store/packs';
 import { rowsChanged, rowsOf, tablesClosed } from '../store/rows';
 import type { State } from '../store/state';
 import { statusChanged } from '../store/status';
@@ -60,7 +61,7 @@ export async function loadEarly(
     ...selectDrafts(state).flatMap(each =>
       each.kind === 'issue' ? [] : each.draft,
     ),
-  ].map(({ assetId }) => tablePrefix(tables.assets, owner) + assetId);
+  ].map(({ assetId }) => tablePrefix(tables.assets, owner) + packOf(assetId));
   const assets = await readTables(
     disk.fleet,
     [...new Set(shown)],

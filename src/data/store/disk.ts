@@ -3,6 +3,7 @@ import pLimit from 'p-limit';
 import type { OpenStorage } from '../../ports/storage';
 import { DAMAGED, openDatabase, type Database } from './database';
 import { tablePrefix, type Owner } from './keys';
+import { packSchema, type Pack } from './packs';
 import type { Change, Table } from './table';
 
 export type Disk = {
@@ -34,16 +35,17 @@ export async function readTables(
 ): Promise<Loaded> {
   const places = tables.flatMap(table => {
     const prefix = tablePrefix(table, owner);
+    const schema = table.packed ? packSchema(table) : table.schema;
     return keys
       .filter(key => key.startsWith(prefix))
-      .map(key => ({ key, table, id: key.slice(prefix.length) }));
+      .map(key => ({ key, table, schema, id: key.slice(prefix.length) }));
   });
   const loaded: Loaded = { changes: [], damaged: 0 };
 
   for (let from = 0; from < places.length; from += KEYS_A_READ) {
     const some = places.slice(from, from + KEYS_A_READ);
     const rows = await database.read(
-      some.map(({ key, table }) => [key, table.schema]),
+      some.map(({ key, schema }) => [key, schema]),
     );
     for (const { key, table, id } of some) {
       let row = rows.get(key);
@@ -51,7 +53,10 @@ export async function readTables(
         loaded.damaged += 1;
         row = table.salvage?.(id);
       }
-      if (row !== undefined) loaded.changes.push({ table, id, row });
+      if (row === undefined) continue;
+      const held: Pack = table.packed ? (row as Pack) : [[id, row]];
+      for (const each of held)
+        loaded.changes.push({ table, id: each[0], row: each[1] });
     }
   }
   return loaded;

@@ -7,8 +7,8 @@ export type Table<Row> = {
   schema: z.ZodType<Row>;
   /** Read before Home shows. The rest is read just after. */
   early?: boolean;
-  /** Kept in a database of its own, so that starting need not list its keys. */
-  apart?: boolean;
+  /** Kept many rows to a key, in a database of its own. */
+  packed?: boolean;
   /** What stands in for a row that cannot be read. */
   salvage?(id: string): Row;
 };

@@ -3,7 +3,8 @@ import type { Store } from '@reduxjs/toolkit';
 import { Refusal } from '../../domain/refusal';
 import type { Disk } from './disk';
 import { tablePrefix, type Owner } from './keys';
-import { rowOf, rowsChanged } from './rows';
+import { packsHolding } from './packs';
+import { after, rowOf, rowsChanged, tableOf } from './rows';
 import type { State } from './state';
 import { statusChanged } from './status';
 import { put, type Change, type Table } from './table';
@@ -36,12 +37,21 @@ export function createWriter(
   const unsaved = new Map<string, { table: Table<unknown>; id: string }>();
 
   function write(changes: readonly Change[]): Promise<void> {
-    const apart = changes.filter(change => change.table.apart).length;
-    if (apart && apart < changes.length) {
+    const packed = changes.find(({ table }) => table.packed)?.table;
+    if (!packed) {
+      return disk.work.write(
+        changes.map(({ table, id, row }) => [keyOf(table, id), row]),
+      );
+    }
+    if (changes.some(({ table }) => table !== packed)) {
       throw new Error('One save cannot span two databases');
     }
-    return (apart ? disk.fleet : disk.work).write(
-      changes.map(({ table, id, row }) => [keyOf(table, id), row]),
+    const packs = packsHolding(
+      changes.map(({ id }) => id),
+      tableOf(after(store.getState(), changes), packed),
+    );
+    return disk.fleet.write(
+      [...packs].map(([name, pack]) => [keyOf(packed, name), pack]),
     );
   }
 

@@ -34,6 +34,8 @@ export function createRecordLane(
   isDelayed: (photoId: string) => boolean,
 ): () => Promise<void> {
   let batchSize = FIRST_BATCH;
+  /** Each batch costs a round trip, so they grow fast until one fails. */
+  let growth = 4;
   let stumbles = 0;
   let denied: { id: string; attempts: number } | undefined;
 
@@ -114,7 +116,10 @@ export function createRecordLane(
   ): Promise<void> {
     const kind = kindOf(error);
     const alone = step.length === 1;
-    if (!alone) batchSize = Math.floor(Math.min(batchSize, step.length) / 2);
+    if (!alone) {
+      batchSize = Math.floor(Math.min(batchSize, step.length) / 2);
+      growth = 2;
+    }
 
     if (kind === 'unreachable' || kind === 'signedOut') {
       stumbles += 1;
@@ -137,7 +142,7 @@ export function createRecordLane(
       workspace.setStatus({ sendingIds: step.map(item => item.record.id) });
       try {
         await settle(step, await send(first, step));
-        batchSize = Math.min(LARGEST_BATCH, batchSize * 2);
+        batchSize = Math.min(LARGEST_BATCH, batchSize * growth);
       } catch (error) {
         await recover(first, step, error);
       }

@@ -55,7 +55,7 @@ export function searchFleet(
 
   for (const each of index) {
     const numberMatches =
-      each.padded.includes(padded) || each.bare.includes(bare);
+      each.bare.includes(bare) || each.padded.includes(padded);
     if (!numberMatches && !words.every(word => each.text.includes(word))) {
       continue;
     }

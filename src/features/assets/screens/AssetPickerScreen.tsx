@@ -20,8 +20,6 @@ const PURPOSES: Record<PickerPurpose, string> = {
   history: 'Asset history',
 };
 
-const idOf = (asset: Asset): string => asset.id;
-
 export function AssetPickerScreen({
   route,
   navigation,
@@ -92,7 +90,7 @@ export function AssetPickerScreen({
       <LongList
         ref={list}
         data={assets}
-        keyExtractor={idOf}
+
         renderRow={renderRow}
         bottom={!assets.length && nothing}
       />

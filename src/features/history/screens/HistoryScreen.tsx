@@ -76,6 +76,8 @@ export function HistoryScreen({
               label="Search history"
               value={narrowing.search}
               onChange={search => narrow({ search })}
+              // Reads the rest of the store while the keyboard comes up.
+              onFocus={() => narrow({})}
             />
           </Pile>
           <SquareButton

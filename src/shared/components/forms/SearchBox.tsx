@@ -12,6 +12,7 @@ type Props = {
   placeholder?: string;
   value: string;
   onChange(text: string): void;
+  onFocus?(): void;
 };
 
 export function SearchBox({
@@ -19,6 +20,7 @@ export function SearchBox({
   placeholder = label,
   value,
   onChange,
+  onFocus,
 }: Props): ReactElement {
   return (
     <TextBox
@@ -28,6 +30,7 @@ export function SearchBox({
       icon="magnify"
       value={value}
       onChange={onChange}
+      onFocus={onFocus}
       max={LIMITS.name}
       autoCapitalize="none"
       autoCorrect={false}

@@ -49,6 +49,7 @@ export function TextBox({
   icon,
   trailing,
   style,
+  onFocus,
   onBlur,
   ...input
 }: TextBoxProps): ReactElement {
@@ -81,7 +82,10 @@ export function TextBox({
           aria-label={label}
           value={value}
           onChangeText={take}
-          onFocus={() => setFocused(true)}
+          onFocus={event => {
+            setFocused(true);
+            onFocus?.(event);
+          }}
           onBlur={event => {
             setFocused(false);
             onBlur?.(event);

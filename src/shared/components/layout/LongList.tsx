@@ -45,6 +45,7 @@ export function LongList<Row>({
     <FlashList
       {...list}
       renderItem={renderItem}
+      drawDistance={120}
       renderScrollComponent={FormScroller}
       maintainVisibleContentPosition={FROM_THE_TOP}
       ListHeaderComponent={top ? <Pile style={styles.row}>{top}</Pile> : null}

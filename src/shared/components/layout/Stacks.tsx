@@ -22,9 +22,7 @@ export function Pile({
   style,
   ...view
 }: PileProps): ReactElement {
-  return (
-    <View {...view} style={[{ gap: space[gap] }, fill && styles.fill, style]} />
-  );
+  return <View {...view} style={[gaps[gap], fill && styles.fill, style]} />;
 }
 
 /** Children side by side. */
@@ -50,6 +48,12 @@ export function Line({
     />
   );
 }
+
+const gaps = StyleSheet.create(
+  Object.fromEntries(
+    Object.entries(space).map(([name, gap]) => [name, { gap }]),
+  ),
+);
 
 const styles = StyleSheet.create({
   fill: { flex: 1, minWidth: 0 },

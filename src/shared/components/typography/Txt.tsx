@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { Text, type TextProps } from 'react-native';
+import { StyleSheet, Text, type TextProps } from 'react-native';
 
-import { typeface, usePalette, type Palette, type Tone } from '../../theme';
+import { themedStyles, typeface, type Palette, type Tone } from '../../theme';
 
 export type Ink = Tone | 'text' | 'soft' | 'onFill' | 'onFillSoft';
 
@@ -23,12 +23,35 @@ export function Txt({
   style,
   ...text
 }: Props): ReactElement {
-  const color = colorOf(usePalette(), ink);
-  const textAlign = centered ? 'center' : undefined;
   return (
     <Text
       {...text}
-      style={[typeface[as], { color, textAlign, flexShrink: 1 }, style]}
+      style={[
+        styles.text,
+        styles[as],
+        useInks()[ink],
+        centered && styles.centered,
+        style,
+      ]}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  ...typeface,
+  text: { flexShrink: 1 },
+  centered: { textAlign: 'center' },
+});
+
+const useInks = themedStyles(palette => {
+  const inks = [
+    ...Object.keys(palette.tones),
+    'text',
+    'soft',
+    'onFill',
+    'onFillSoft',
+  ] as Ink[];
+  return Object.fromEntries(
+    inks.map(ink => [ink, { color: colorOf(palette, ink) }]),
+  );
+});
