@@ -6,7 +6,6 @@ import { connectFunctionsEmulator } from 'firebase/functions';
 import {
   firebaseBackend,
   firebaseHandles,
-  type FirebaseHandles,
 } from '../src/adapters/firebase/backend';
 import type { BackendPorts } from '../src/ports';
 import { portsAt, PROJECT_ID } from './endpoints';
@@ -21,13 +20,14 @@ type Settings = {
   firestorePort?: number;
 };
 
-export function emulatorHandles({
+/** The real Firebase adapters, pointed at the emulators. */
+export function emulatorBackend({
   host,
   portOffset,
   persistence,
   appName,
   firestorePort,
-}: Settings): FirebaseHandles {
+}: Settings): BackendPorts {
   const ports = portsAt(portOffset);
   const handles = firebaseHandles(
     { projectId: PROJECT_ID, apiKey: 'emulator' },
@@ -44,9 +44,5 @@ export function emulatorHandles({
     firestorePort ?? ports.firestore,
   );
   connectFunctionsEmulator(handles.functions, host, ports.functions);
-  return handles;
+  return firebaseBackend(handles);
 }
-
-/** The real Firebase adapters, pointed at the emulators. */
-export const emulatorBackend = (settings: Settings): BackendPorts =>
-  firebaseBackend(emulatorHandles(settings));

@@ -11,6 +11,7 @@ const STATIC_CHECKS: Steps = {
   lint: 'npm run --silent lint',
   format: 'prettier --check .',
   types: 'npm run --silent typecheck',
+  'unused code': 'knip',
 };
 
 const SUITES: Steps = {

@@ -1,10 +1,10 @@
-import { packOf } from '../../src/data/store/packs';
 import { beginDefect } from '../../src/data/commands/defects';
 import {
   beginPrestart,
   submitPrestart,
 } from '../../src/data/commands/prestarts';
 import { selectIsLocked } from '../../src/data/selectors/assets';
+import { packOf } from '../../src/data/store/packs';
 import { explain, NOT_SAVED } from '../../src/data/sync/failures';
 import { drafts, tables } from '../../src/data/tables';
 import { DAY, MINUTE } from '../../src/domain/time';

@@ -90,6 +90,6 @@ export class SettingsPage extends Screen {
   }
 }
 
-export class ReportIssuePage extends Screen {
+class ReportIssuePage extends Screen {
   landmark = () => this.field('What went wrong?');
 }

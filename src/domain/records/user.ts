@@ -15,5 +15,3 @@ export const userSchema = z.object({
     .transform(held => ROLES.filter(role => held.includes(role))),
   active: z.boolean().default(false),
 });
-
-export type User = z.infer<typeof userSchema>;
