@@ -1,7 +1,8 @@
 import AxeBuilder from '@axe-core/playwright';
 
+import { furnish } from './support/furnish';
 import { expect, test } from './support/phones';
-import { fittersDay, furnish, operatorsDay } from './support/tour';
+import { aBadDay, fittersDay, operatorsDay } from './support/tours';
 
 const WCAG = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 
@@ -62,24 +63,18 @@ for (const [colorScheme, width] of [
     test.use({ colorScheme, viewport: { width, height: 700 } });
     test.slow();
 
-    test('every operator’s screen passes axe and the size checks', async ({
-      phone,
-      company,
-      operator,
-      page,
-    }) => {
-      await furnish(company, operator);
-      await operatorsDay(phone, operator, inspector(page));
-    });
-
-    test('every fitter’s screen passes axe and the size checks', async ({
-      phone,
-      company,
-      fitter,
-      page,
-    }) => {
-      await furnish(company, fitter);
-      await fittersDay(phone, fitter, inspector(page));
-    });
+    for (const tour of [operatorsDay, fittersDay, aBadDay]) {
+      test(`every screen of ${tour.name} passes axe and the size checks`, async ({
+        phone,
+        company,
+        page,
+      }) => {
+        const user = await company.hire([
+          tour === fittersDay ? 'fitter' : 'operator',
+        ]);
+        await furnish(company, user);
+        await tour(phone, user, inspector(page), company);
+      });
+    }
   });
 }

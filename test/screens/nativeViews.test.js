@@ -14,6 +14,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { clock } from '../../src/adapters/native/clock';
 import { GolineApp } from '../../src/app/GolineApp';
+import { SetupNeeded } from '../../src/app/SetupNeeded';
 import { DAY } from '../../src/domain/time';
 import { memoryCompany } from '../support/memoryCompany';
 import {
@@ -150,4 +151,10 @@ test('a fitter’s day', async () => {
   await tap('Pad thickness');
   await sees('7 mm · Below range');
   expect(await company.all('serviceSheets')).toHaveLength(2);
+});
+
+test('a release that is not set up names what is missing', async () => {
+  await renderAsync(<SetupNeeded missing={['photoStore']} />);
+  await sees('A PhotoStore');
+  expect(screen.queryByText('Firebase settings')).toBeNull();
 });

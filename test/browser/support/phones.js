@@ -90,6 +90,12 @@ class Phone {
     );
   }
 
+  /** What an expired sign-in comes to: Firebase no longer has a user. */
+  async expireSignIn() {
+    await this.editStorage('firebaseLocalStorageDb', () => null);
+    return this.restart();
+  }
+
   /** A real JPEG, as a gallery would hand over. */
   async jpeg(width = 3200, height = 2400) {
     const dataUrl = await this.page.evaluate(

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { LinkButton } from '../../../shared/components/buttons/LinkButton';
+import { BigButton } from '../../../shared/components/buttons/BigButton';
 import { Callout } from '../../../shared/components/feedback/Callout';
 import { NoticeCallout } from '../../../shared/components/records/NoticeCallout';
 import { useNoticesViewModel } from '../viewmodels/useNoticesViewModel';
@@ -11,7 +11,7 @@ export function Notices(): ReactElement {
     <>
       {alerts.map(({ title, message, action }) => (
         <Callout key={title} tone="warn" title={title} message={message}>
-          {action && <LinkButton ink="warn" {...action} />}
+          {action && <BigButton look="plain" {...action} />}
         </Callout>
       ))}
       {notices.map(notice => (

@@ -34,21 +34,6 @@ export function ProgressPrompt({ job, onClose }: Props): ReactElement {
         value={status}
         onChange={chosen => change({ status: chosen })}
       />
-      {status === 'on_hold' && (
-        <>
-          <QuickWords
-            words={HOLD_REASONS}
-            text={holdNote}
-            onChange={setHoldNote}
-          />
-          <TextBox
-            label="Why is it on hold?"
-            max={LIMITS.note}
-            value={holdNote}
-            onChange={setHoldNote}
-          />
-        </>
-      )}
       {status !== 'completed' && (
         <Line spread>
           <SquareButton
@@ -71,6 +56,21 @@ export function ProgressPrompt({ job, onClose }: Props): ReactElement {
             onPress={() => step(1)}
           />
         </Line>
+      )}
+      {status === 'on_hold' && (
+        <>
+          <QuickWords
+            words={HOLD_REASONS}
+            text={holdNote}
+            onChange={setHoldNote}
+          />
+          <TextBox
+            label="Why is it on hold?"
+            max={LIMITS.note}
+            value={holdNote}
+            onChange={setHoldNote}
+          />
+        </>
       )}
     </Prompt>
   );

@@ -49,7 +49,7 @@ export function BrandFrame({
             Goline
           </Txt>
           <Txt ink="onFillSoft" centered>
-            Prestarts and servicing, signal or not
+            Safe machines, signal or not
           </Txt>
         </Gradient>
         <Pile gap="lg" style={styles.card}>

@@ -2,12 +2,10 @@ import { useState } from 'react';
 import { z } from 'zod';
 
 import { selectSession } from '../../../data/selectors/session';
-import { selectUnsentCount } from '../../../data/selectors/sync';
 import {
   credentialsSchema,
   type Credentials,
 } from '../../../domain/input/credentials';
-import { sayCount } from '../../../domain/wording';
 import type { FieldState } from '../../../shared/components/forms/TextBox';
 import { useAction, type Action } from '../../../shared/hooks/useAction';
 import { useRuntime, useStored } from '../../../shared/hooks/useRuntime';
@@ -25,7 +23,6 @@ export function useSignInViewModel(): SignInViewModel {
   const runtime = useRuntime();
   const routes = useRoutes();
   const session = useStored(selectSession);
-  const unsent = useStored(selectUnsentCount);
   const { run, ...action } = useAction();
   const [tried, setTried] = useState(false);
   const [earlier] = useState(session);
@@ -46,7 +43,7 @@ export function useSignInViewModel(): SignInViewModel {
     }),
     waiting:
       earlier &&
-      `${earlier.user.name} has ${sayCount(unsent, 'unsent item')} here. If someone else signs in, all of that work stays on the phone and waits.`,
+      `If someone else signs in, unsent work and drafts wait here for ${earlier.user.name}.`,
     submit() {
       setTried(true);
       if (error) return;

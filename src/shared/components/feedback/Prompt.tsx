@@ -1,10 +1,11 @@
-import type { ReactElement, ReactNode } from 'react';
-import { Platform, ScrollView, useWindowDimensions } from 'react-native';
+import { useRef, type ReactElement, type ReactNode } from 'react';
+import { Platform, type ScrollView, useWindowDimensions } from 'react-native';
 import Dialog from 'react-native-dialog';
 
 import { useKeyboardHeight } from '../../hooks/useKeyboardHeight';
-import { corner, space, themedStyles } from '../../theme';
+import { corner, space, themedStyles, touch } from '../../theme';
 import { BigButton, type BigButtonProps } from '../buttons/BigButton';
+import { FormScroller } from '../layout/FormScroller';
 import { Pile } from '../layout/Stacks';
 import { Txt } from '../typography/Txt';
 import { ProblemCallout } from './Callout';
@@ -38,6 +39,16 @@ export function Prompt({
     // The library steps round the keyboard only on iOS.
     marginBottom: Platform.OS === 'android' ? keyboard : 0,
   };
+
+  // A choice can add a field below the fold of a small screen.
+  const scroller = useRef<ScrollView>(null);
+  const contentHeight = useRef(0);
+  function showWhatAppeared(_: number, grown: number): void {
+    if (contentHeight.current && grown > contentHeight.current + touch.least)
+      scroller.current?.scrollToEnd();
+    contentHeight.current = grown;
+  }
+
   return (
     <Dialog.Container
       visible
@@ -47,8 +58,11 @@ export function Prompt({
       blurStyle={styles.ground}
       headerStyle={styles.unusedHeader}
     >
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
+      <FormScroller
+        ref={scroller}
+        onContentSizeChange={showWhatAppeared}
+        onLayout={() => problem && scroller.current?.scrollToEnd()}
+
         contentContainerStyle={styles.content}
       >
         <Txt as="title" role="heading">
@@ -56,11 +70,13 @@ export function Prompt({
         </Txt>
         {!!message && <Txt>{message}</Txt>}
         {children}
-      </ScrollView>
+      </FormScroller>
       <Pile gap="sm" style={styles.buttons}>
         <ProblemCallout problem={problem} />
         {confirm && <BigButton {...confirm} />}
-        <BigButton look="plain" label={cancelLabel} onPress={onCancel} />
+        {!keyboard && (
+          <BigButton look="plain" label={cancelLabel} onPress={onCancel} />
+        )}
       </Pile>
     </Dialog.Container>
   );

@@ -4,7 +4,7 @@ import { dismissNotice } from '../../../data/commands/preferences';
 import type { Notice } from '../../../data/tables';
 import { useAction } from '../../hooks/useAction';
 import { useDesk } from '../../hooks/useRuntime';
-import { LinkButton } from '../buttons/LinkButton';
+import { BigButton } from '../buttons/BigButton';
 import { Callout } from '../feedback/Callout';
 
 /** Something that the office overruled. It stays until it is dismissed. */
@@ -13,8 +13,8 @@ export function NoticeCallout({ notice }: { notice: Notice }): ReactElement {
   const { run } = useAction();
   return (
     <Callout tone="warn" title={notice.title} message={notice.lines.join('\n')}>
-      <LinkButton
-        ink="warn"
+      <BigButton
+        look="plain"
         label="Dismiss"
         onPress={() => run(() => dismissNotice(desk, notice.id))}
       />

@@ -1,7 +1,6 @@
 /** Walks through every screen and its main states, calling `look` at each. */
 import { expect } from '@playwright/test';
 
-import { DAY, HOUR } from '../../../src/domain/time';
 import {
   HistoryPage,
   HomePage,
@@ -12,74 +11,6 @@ import {
   SheetPage,
   ShiftPage,
 } from '../../pages';
-import {
-  asset,
-  defect,
-  item,
-  job,
-  prestartTemplate,
-  sheet,
-  shift,
-  task,
-} from '../../support/samples';
-
-const ago = days => Date.now() - days * DAY;
-
-export async function furnish(company, user) {
-  await company.put({
-    assets: [
-      asset('dt12', 'DT-012', {
-        name: 'Caterpillar 777G rigid haul truck with the lightweight coal body',
-      }),
-      asset('long', 'HIRE-WESTRAC-000417-B', { assetTypeId: 'crusher' }),
-    ],
-    templates: [
-      prestartTemplate({
-        items: [
-          ...prestartTemplate().items,
-          item('air', 'In the cab', 'Air pressure', {
-            type: 'value',
-            unit: 'kPa',
-            min: 650,
-            max: 850,
-          }),
-        ],
-      }),
-    ],
-    jobs: [
-      job('a', user.uid),
-      job('b', user.uid, {
-        assetId: 'long',
-        type: 'INVESTIGATE INTERMITTENT TRANSMISSION OVERHEATING ON L/H HAUL ROAD',
-        status: 'on_hold',
-        holdNote: 'Waiting on parts',
-        tasks: [task('t', 'Pressure test', 'unpublished')],
-      }),
-      job('s1-job', 'mele', { status: 'completed', updatedAt: ago(29) }),
-    ],
-    serviceSheets: [11, 14.5, 17, 21].map((mm, at) =>
-      sheet(`s${at + 1}`, ago(30 * (at + 1)), mm, { smu: 4700 - 300 * at }),
-    ),
-    defects: [
-      defect('d1', ago(3), {
-        description: 'Tyres: cut in sidewall',
-        prestartId: 'p',
-        sourceItemId: 'tyres',
-        componentId: 'brk',
-        photoIds: ['gone'],
-      }),
-      defect('d2', ago(50), { status: 'closed', componentId: 'brk' }),
-    ],
-    shifts: [
-      ...[4, 5, 6].map(days => shift(`r${days}`, ago(days), 5000 - 8 * days)),
-      shift('open', Date.now() - HOUR, 5000, {
-        status: 'open',
-        endAt: undefined,
-        finishSmu: undefined,
-      }),
-    ],
-  });
-}
 
 export async function operatorsDay(phone, user, look) {
   const signIn = await phone.launch();
@@ -226,4 +157,31 @@ export async function fittersDay(phone, user, look) {
   await look('trend');
   await (await phone.restart()).historyOf('WC-001');
   await look('history offline');
+}
+
+export async function aBadDay(phone, user, look, company) {
+  await phone.page.route(/runQuery/, route => route.abort());
+  const signIn = await (await phone.launch()).attempt(user);
+  await expect(signIn.button('Try again')).toBeVisible();
+  await look('first download');
+
+  await phone.page.unroute(/runQuery/);
+  const home = await (await signIn.tap('Try again')).as(HomePage);
+  // Home redraws as the signal goes, and cannot with a clock like this.
+  await phone.set({ clockOffsetHours: 'no number', airplaneMode: true });
+  await expect(home.text('Something went wrong')).toBeVisible();
+  await look('crash');
+  await phone.set({ clockOffsetHours: 0, airplaneMode: false });
+  const queue = await (await home.tap('Back to Home')).queue();
+  await look('empty queue');
+
+  await company.setRoles(user, []);
+  await (await queue.tap('Sync now')).back(HomePage);
+  await expect(home.text('No field role')).toBeVisible();
+  await look('no role');
+  await phone.expireSignIn();
+  await expect(home.button('Enter password')).toBeVisible();
+  await look('expired');
+  await home.tap('Enter password');
+  await look('sign in again');
 }
