@@ -1,4 +1,4 @@
-import { HomePage, LockPage, SettingsPage, SignInPage } from '../pages';
+import { HomePage, LockPage, SignInPage } from '../pages';
 import { job } from '../support/samples';
 import { expect, test } from './support/phones';
 
