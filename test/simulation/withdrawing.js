@@ -23,9 +23,19 @@ export function withdraw(world, before, item) {
   }
 }
 
-/** What was made with this record, and has certainly not left the phone. */
-export const unsentParts = (state, id) =>
-  selectQueue(state).filter(item => item.partOf === id && !item.mayHaveLanded);
+/**
+ * What was made with this record, and has certainly not left the phone. A
+ * critical defect stays owed whatever happens, and so do its photos.
+ */
+export function unsentParts(state, id) {
+  const parts = selectQueue(state).filter(
+    item => item.partOf === id && !item.mayHaveLanded,
+  );
+  const owed = parts.flatMap(({ record }) =>
+    record.severity === 'critical' ? [record.id, ...record.photoIds] : [],
+  );
+  return parts.filter(item => !owed.includes(item.record.id));
+}
 
 /** An edit replaces a record's photos and defects, and mends its rejection. */
 export function withdrawEarlierVersion(world, before, draft) {

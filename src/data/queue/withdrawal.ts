@@ -44,13 +44,18 @@ export function partsOf(state: State, whole: Item): Item[] {
     item.record.type === 'progress' &&
     item.seq > whole.seq &&
     (item.record.status === 'completed' || item.partOf !== undefined);
-  return OUTBOX_TABLES.flatMap(table =>
+  const parts = OUTBOX_TABLES.flatMap(table =>
     rowsOf(state, table).filter(
       item =>
         (item.partOf === whole.record.id || countsOnIt(item)) &&
         !item.mayHaveLanded,
     ),
   );
+  // A late edit can add a critical defect to a prestart that has no such fail.
+  const staying = parts
+    .filter(isCritical)
+    .flatMap(item => [item.record.id, ...item.after]);
+  return parts.filter(item => !staying.includes(item.record.id));
 }
 
 export const ALREADY_SENT =
