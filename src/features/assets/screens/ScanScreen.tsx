@@ -11,7 +11,7 @@ import { usePorts } from '../../../shared/hooks/useRuntime';
 import type { ScreenProps } from '../../../shared/routes';
 import { corner, themedStyles } from '../../../shared/theme';
 import { OpenShiftPrompt } from '../components/OpenShiftPrompt';
-import { useAssetPickerViewModel } from '../viewmodels/useAssetPickerViewModel';
+import { useMachineChoice } from '../viewmodels/useMachineChoice';
 
 export function ScanScreen({
   route,
@@ -19,7 +19,7 @@ export function ScanScreen({
 }: ScreenProps<'Scan'>): ReactElement {
   const styles = useStyles();
   const { camera } = usePorts();
-  const { chooseByCode, shiftInTheWay } = useAssetPickerViewModel(
+  const { chooseByCode, shiftInTheWay } = useMachineChoice(
     route.params.purpose,
   );
   const scanning = useIsFocused() && !shiftInTheWay;
