@@ -2,19 +2,13 @@ import { Picker } from '@react-native-picker/picker';
 import { useState, type ReactElement } from 'react';
 import { Platform, View } from 'react-native';
 
-import {
-  corner,
-  space,
-  themedStyles,
-  touch,
-  typeface,
-  usePalette,
-} from '../../theme';
+import { space, themedStyles, touch, typeface, usePalette } from '../../theme';
 import { Tap } from '../buttons/Tap';
 import { Prompt } from '../feedback/Prompt';
 import { Line } from '../layout/Stacks';
 import { Glyph } from '../typography/Glyph';
 import { Txt } from '../typography/Txt';
+import { fieldFrame } from './fieldFrame';
 import { Labelled } from './Labelled';
 
 type Props<Value> = {
@@ -92,10 +86,7 @@ export function Chooser<Value extends string>({
 const useStyles = themedStyles(palette => ({
   box: {
     paddingHorizontal: space.sm,
-    borderRadius: corner.md,
-    borderWidth: 1,
-    borderColor: palette.outline,
-    backgroundColor: palette.page,
+    ...fieldFrame(palette),
     overflow: 'hidden',
   },
   row: { minHeight: touch.glove, paddingHorizontal: space.xs },

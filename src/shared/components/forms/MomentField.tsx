@@ -2,11 +2,12 @@ import { useState, type ReactElement } from 'react';
 
 import { sayMoment } from '../../../domain/wording';
 import { usePorts } from '../../hooks/useRuntime';
-import { corner, space, themedStyles, touch, usePalette } from '../../theme';
+import { space, themedStyles, touch, usePalette } from '../../theme';
 import { Tap } from '../buttons/Tap';
 import { Line } from '../layout/Stacks';
 import { Glyph } from '../typography/Glyph';
 import { Txt } from '../typography/Txt';
+import { fieldFrame } from './fieldFrame';
 import { Labelled } from './Labelled';
 
 type Props = {
@@ -61,9 +62,6 @@ const useStyles = themedStyles(palette => ({
   box: {
     minHeight: touch.glove,
     paddingHorizontal: space.md,
-    borderRadius: corner.md,
-    borderWidth: 1,
-    borderColor: palette.outline,
-    backgroundColor: palette.page,
+    ...fieldFrame(palette),
   },
 }));

@@ -3,15 +3,9 @@ import { TextInput, View, type TextInputProps } from 'react-native';
 
 import { tooLong } from '../../../domain/input/text';
 import { sayNumber } from '../../../domain/wording';
-import {
-  corner,
-  space,
-  themedStyles,
-  touch,
-  typeface,
-  usePalette,
-} from '../../theme';
+import { space, themedStyles, touch, typeface, usePalette } from '../../theme';
 import { Glyph, type GlyphName } from '../typography/Glyph';
+import { fieldFrame } from './fieldFrame';
 import { Labelled } from './Labelled';
 
 export type FieldState = {
@@ -106,10 +100,7 @@ const useStyles = themedStyles(palette => ({
     alignItems: 'center',
     gap: space.sm,
     paddingHorizontal: space.md,
-    borderRadius: corner.md,
-    borderWidth: 1,
-    borderColor: palette.outline,
-    backgroundColor: palette.page,
+    ...fieldFrame(palette),
   },
   focused: {
     borderColor: palette.tones.accent.text,
