@@ -12,7 +12,7 @@ import type { State } from '../store/state';
 import { drop, put, type Change } from '../store/table';
 import { drafts, lockKey, tables } from '../tables';
 import type { Workspace } from '../workspace';
-import { draftToSend, isLateEdit, sendDraft } from './drafts';
+import { submitDraft, type Submitted } from './drafts';
 import { photoItems } from './photos';
 
 type DefectDetails = Omit<NewDefect, 'raisedBy' | 'authorName' | 'status'>;
@@ -74,12 +74,13 @@ export const defectProblems = (
   severity: draft.severity ? undefined : 'Choose how serious it is.',
 });
 
-export const raiseDefect = (workspace: Workspace, key: string): Promise<void> =>
-  workspace.save(state => {
-    const draft = draftToSend(state, drafts.defect, key);
+export const raiseDefect = (
+  workspace: Workspace,
+  key: string,
+): Promise<Submitted> =>
+  submitDraft(workspace, drafts.defect, key, ({ state, draft, late, send }) => {
     if (!draft.severity) throw new Refusal(defectProblems(draft).severity);
     const photoIds = draft.photos.map(photo => photo.id);
-    const late = isLateEdit(state, draft);
     const defect = ownDefect(workspace, state, {
       ...draft,
       ...(late && { id: workspace.ports.newId(), repeatOf: draft.id }),
@@ -91,7 +92,7 @@ export const raiseDefect = (workspace: Workspace, key: string): Promise<void> =>
         workspace.ports.clock.now(),
     });
     return [
-      ...sendDraft(state, drafts.defect, key, [
+      ...send([
         ...photoItems(workspace, state, draft.photos, {
           ownerType: 'defect',
           ownerId: defect.id,

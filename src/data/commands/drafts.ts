@@ -11,43 +11,49 @@ import { sweepPhotos } from './photos';
 /** Where the draft that edits an unsent record is kept. */
 export const revisionKey = (recordId: string): string => `edit/${recordId}`;
 
-/** A second tap on Submit finds the draft gone, and so makes no second record. */
-export function draftToSend<Row>(
-  state: State,
-  table: Table<Row>,
-  key: string,
-): Row {
-  const draft = rowOf(state, table, key);
-  if (!draft) throw new Refusal('This has been saved already.');
-  return draft;
-}
-
 /**
  * Whether the record went to the office while it was being edited. What the
  * edit adds, which may be a critical fault, then goes as new records.
  */
-export function isLateEdit(state: State, draft: Draft | undefined): boolean {
-  if (!draft?.revising) return false;
+export function isLateEdit(state: State, draft: Draft): boolean {
+  if (!draft.revising) return false;
   const item = findItem(state, draft.id);
   return !item || !canEdit(item);
 }
 
-/** Swaps a draft for its queue items. */
-export function sendDraft<Row extends Draft>(
-  state: State,
+export type Submitted = { late: boolean };
+
+type Submission<Row> = Submitted & {
+  state: State;
+  draft: Row;
+  /** The changes that swap the draft for these queue items. */
+  send(items: readonly NewItem[]): Change[];
+};
+
+/** A second tap on Submit finds the draft gone, and so makes no second record. */
+export async function submitDraft<Row extends Draft>(
+  workspace: Workspace,
   table: Table<Row>,
   key: string,
-  items: readonly NewItem[],
-): Change[] {
-  const draft = draftToSend(state, table, key);
-  const queued =
-    draft.revising && !isLateEdit(state, draft)
-      ? requeue(state, draft.id, items)
-      : enqueue(
-          state,
-          items.filter(item => !findItem(state, item.record.id)),
-        );
-  return [...queued, drop(table, key)];
+  plan: (submission: Submission<Row>) => Change[],
+): Promise<Submitted> {
+  let late = false;
+  await workspace.save(state => {
+    const draft = rowOf(state, table, key);
+    if (!draft) throw new Refusal('This has been saved already.');
+    late = isLateEdit(state, draft);
+    const send = (items: readonly NewItem[]): Change[] => [
+      ...(draft.revising && !late
+        ? requeue(state, draft.id, items)
+        : enqueue(
+            state,
+            items.filter(item => !findItem(state, item.record.id)),
+          )),
+      drop(table, key),
+    ];
+    return plan({ state, draft, late, send });
+  });
+  return { late };
 }
 
 export async function discardDraft(

@@ -7,7 +7,7 @@ import { rowOf } from '../store/rows';
 import { ONLY, put } from '../store/table';
 import { drafts } from '../tables';
 import type { Workspace } from '../workspace';
-import { draftToSend, sendDraft } from './drafts';
+import { submitDraft, type Submitted } from './drafts';
 import { photoItems } from './photos';
 
 export const fitDeviceInfo = ({
@@ -38,11 +38,10 @@ export const readIssueText = (typed: string): Checked<string> =>
 export const sendIssueReport = (
   workspace: Workspace,
   diagnostics: string,
-): Promise<void> =>
-  workspace.save(state => {
-    const draft = draftToSend(state, drafts.issue, ONLY);
+): Promise<Submitted> =>
+  submitDraft(workspace, drafts.issue, ONLY, ({ state, draft, send }) => {
     const photos = draft.photos.slice(0, 1);
-    return sendDraft(state, drafts.issue, ONLY, [
+    return send([
       ...photoItems(workspace, state, photos, {
         ownerType: 'issue',
         ownerId: draft.id,

@@ -34,7 +34,7 @@ import { drop, ONLY, put } from '../store/table';
 import { drafts, tables } from '../tables';
 import type { Workspace } from '../workspace';
 import { locksFor, ownDefect } from './defects';
-import { draftToSend, isLateEdit, sendDraft } from './drafts';
+import { submitDraft, type Submitted } from './drafts';
 import { photoItems } from './photos';
 
 const RECENT_ASSETS = 5;
@@ -208,39 +208,43 @@ export const submitPrestart = (
   workspace: Workspace,
   key: string,
   place?: Coordinates,
-): Promise<void> =>
-  workspace.save(state => {
-    const draft = draftToSend(state, drafts.prestart, key);
-    const prestart = { ...place, ...prestartOf(workspace, state, draft) };
-    const shift = shiftOf(workspace, state, draft, prestart);
-    const defects = defectsOf(workspace, state, draft, prestart);
-    const photos = photosInUse(draft);
-    const item: NewItem = {
-      kind: 'prestart',
-      record: { ...prestart, shift },
-      after: photos.map(photo => photo.id),
-    };
-    const recent = rowOf(state, tables.recentAssets, ONLY) ?? [];
+): Promise<Submitted> =>
+  submitDraft(
+    workspace,
+    drafts.prestart,
+    key,
+    ({ state, draft, late, send }) => {
+      const prestart = { ...place, ...prestartOf(workspace, state, draft) };
+      const shift = shiftOf(workspace, state, draft, prestart);
+      const defects = defectsOf(workspace, state, draft, prestart);
+      const photos = photosInUse(draft);
+      const item: NewItem = {
+        kind: 'prestart',
+        record: { ...prestart, shift },
+        after: photos.map(photo => photo.id),
+      };
+      const recent = rowOf(state, tables.recentAssets, ONLY) ?? [];
 
-    return withOpenShift(state, [
-      ...sendDraft(state, drafts.prestart, key, [
-        ...photoItems(workspace, state, photos, {
-          ownerType: 'prestart',
-          ownerId: draft.id,
-        }),
-        ...(isLateEdit(state, draft) ? [] : [item]),
-        ...defects.map((record): NewItem => ({
-          kind: 'defect',
-          record,
-          after: record.photoIds,
-          partOf: draft.id,
-        })),
-      ]),
-      ...locksFor(defects),
-      put(
-        tables.recentAssets,
-        ONLY,
-        [...new Set([draft.assetId, ...recent])].slice(0, RECENT_ASSETS),
-      ),
-    ]);
-  });
+      return withOpenShift(state, [
+        ...send([
+          ...photoItems(workspace, state, photos, {
+            ownerType: 'prestart',
+            ownerId: draft.id,
+          }),
+          ...(late ? [] : [item]),
+          ...defects.map((record): NewItem => ({
+            kind: 'defect',
+            record,
+            after: record.photoIds,
+            partOf: draft.id,
+          })),
+        ]),
+        ...locksFor(defects),
+        put(
+          tables.recentAssets,
+          ONLY,
+          [...new Set([draft.assetId, ...recent])].slice(0, RECENT_ASSETS),
+        ),
+      ]);
+    },
+  );

@@ -16,7 +16,7 @@ import type { State } from '../store/state';
 import { put } from '../store/table';
 import { drafts } from '../tables';
 import type { Workspace } from '../workspace';
-import { draftToSend, isLateEdit, sendDraft } from './drafts';
+import { submitDraft, type Submitted } from './drafts';
 import { jobEditItem, progressItems } from './jobs';
 import { photoItems } from './photos';
 
@@ -75,17 +75,15 @@ function taskDoneItems(
 export const completeSheet = (
   workspace: Workspace,
   key: string,
-): Promise<void> =>
-  workspace.save(state => {
-    const draft = draftToSend(state, drafts.sheet, key);
+): Promise<Submitted> =>
+  submitDraft(workspace, drafts.sheet, key, ({ state, draft, late, send }) => {
     const { smu, notes } = wrapUpProblems(draft);
     if (smu ?? notes) throw new Refusal(smu ?? notes);
     const photoIds = draft.photos.map(photo => photo.id);
 
-    const late = isLateEdit(state, draft);
     const id = late ? workspace.ports.newId() : draft.id;
 
-    return sendDraft(state, drafts.sheet, key, [
+    return send([
       ...photoItems(workspace, state, draft.photos, {
         ownerType: 'sheet',
         ownerId: id,

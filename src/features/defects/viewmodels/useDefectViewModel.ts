@@ -1,7 +1,6 @@
 import { useState } from 'react';
 
 import { defectProblems, raiseDefect } from '../../../data/commands/defects';
-import { isLateEdit } from '../../../data/commands/drafts';
 import { selectAsset } from '../../../data/selectors/assets';
 import { drafts } from '../../../data/tables';
 import type { DefectDraft } from '../../../domain/drafts';
@@ -42,8 +41,7 @@ export function useDefectViewModel(draftKey: string): DefectViewModel {
   const save = (): void =>
     run(async () => {
       setConfirming(false);
-      const late = isLateEdit(desk.getState(), draft);
-      await raiseDefect(desk, draftKey);
+      const { late } = await raiseDefect(desk, draftKey);
       if (draft?.severity === 'critical') {
         routes.replace('DoNotOperate', { assetId: draft.assetId });
       } else {

@@ -1,6 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
 
-import { isLateEdit } from '../../../data/commands/drafts';
 import {
   readLowSmuReason,
   startDoubt,
@@ -67,8 +66,7 @@ export function useSubmitViewModel(
     await desk
       .remote(LOCK_CHECK_MS, () => desk.sync.refresh(['locks']))
       .catch(() => undefined);
-    const late = isLateEdit(desk.getState(), handle.current());
-    await submitPrestart(
+    const { late } = await submitPrestart(
       desk,
       handle.key,
       revising ? undefined : place.current,

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 
-import { isLateEdit } from '../../../data/commands/drafts';
 import { completeSheet } from '../../../data/commands/sheets';
 import { holdsWork } from '../../../data/selectors/drafts';
 import { rowOf, tableOf } from '../../../data/store/rows';
@@ -51,8 +50,7 @@ export function useSheetReviewViewModel(
     ),
     complete: () =>
       run(async () => {
-        const late = isLateEdit(desk.getState(), draft);
-        await completeSheet(desk, draftKey);
+        const { late } = await completeSheet(desk, draftKey);
         toast(
           late
             ? 'The first had already gone, so this goes as a second sheet.'
